@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './list';
+export * from './user-text';
