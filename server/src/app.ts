@@ -1,0 +1,40 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { createCatalogCache } from './catalog/catalog-cache';
+import { createCatalogRouter } from './catalog/routes';
+import type { Clock } from './clock';
+import { createHealthRouter } from './health/routes';
+import { createErrorHandler, rejectUnknownRoute } from './http/error-handler';
+import { createRequestLogger } from './http/request-logger';
+
+export interface AppDependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
+  trustedProxyCount: number;
+}
+
+export function createApp(dependencies: AppDependencies): Express {
+  const context = {
+    ...dependencies,
+    catalogCache: createCatalogCache(dependencies.pool),
+  };
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(compression());
+  app.use(express.json({ limit: '1mb' }));
+
+  app.use(createHealthRouter(context));
+  app.use(createCatalogRouter(context));
+
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}
