@@ -1,0 +1,48 @@
+import { createTemporaryDatabase } from '../../dev/database';
+import { createApp } from '../../server/src/app';
+import { startHttpServer } from '../../server/src/http/listen';
+import { createLogger } from '../../server/src/logger';
+
+/** A running clock that a test can move. */
+export function createTestClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    setTime(time) {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+    advanceTime(durationMs) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+/** Starts one server instance on loopback, with stand-ins for the dependencies not in `overrides`. */
+export async function startServerInstance(pool, overrides = {}) {
+  const dependencies = {
+    pool,
+    clock: createTestClock(),
+    logger: createLogger('error'),
+    trustedProxyCount: 0,
+    ...overrides,
+  };
+  const { port, close } = await startHttpServer(createApp(dependencies), {
+    host: '127.0.0.1',
+    port: 0,
+  });
+  return { ...dependencies, url: `http://127.0.0.1:${port}`, close };
+}
+
+/** Starts a server instance on a temporary database, which `close` drops. */
+export async function startTestServer(overrides = {}) {
+  const database = await createTemporaryDatabase();
+  const instance = await startServerInstance(database.pool, overrides);
+  return {
+    ...instance,
+    databaseUrl: database.url,
+    async close() {
+      await instance.close();
+      await database.drop();
+    },
+  };
+}
