@@ -1,0 +1,111 @@
+import { errorResponseSchema, type FieldErrors } from '@sumbi/models/api';
+import type { AxiosInstance, AxiosResponse } from 'axios';
+import type { z } from 'zod';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+/**
+ * A failed request. `code` is one of the API's error codes, `networkError` if no
+ * response arrived, or `invalidResponse` if the response is not from the API (a captive portal, a proxy).
+ */
+export class RequestError extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly status?: number,
+    readonly fields?: FieldErrors,
+  ) {
+    super(message);
+    this.name = 'RequestError';
+  }
+}
+
+export interface ApiRequest {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+function parseResponse<Body>(
+  schema: z.ZodType<Body>,
+  response: AxiosResponse,
+): Body {
+  const result = schema.safeParse(response.data);
+  if (!result.success) {
+    throw new RequestError(
+      'invalidResponse',
+      `The body of a response with status ${response.status} does not match its schema.`,
+      response.status,
+    );
+  }
+  return result.data;
+}
+
+/** Every method rejects with a `RequestError`. */
+export function createApiClient(httpClient: AxiosInstance) {
+  let token: string | undefined;
+
+  async function fetchResponse({
+    method,
+    path,
+    body,
+    headers,
+  }: ApiRequest): Promise<AxiosResponse> {
+    const response = await httpClient
+      .request({
+        method,
+        url: path,
+        data: body,
+        headers: { Authorization: token && `Bearer ${token}`, ...headers },
+        timeout: REQUEST_TIMEOUT_MS,
+        validateStatus: null,
+      })
+      .catch((error: Error) => {
+        throw new RequestError('networkError', error.message);
+      });
+    if (response.status >= 400) {
+      const { code, message, fields } = parseResponse(
+        errorResponseSchema,
+        response,
+      ).error;
+      throw new RequestError(code, message, response.status, fields);
+    }
+    return response;
+  }
+
+  return {
+    /** Sets the bearer token of later requests. Undefined means a guest. */
+    setToken(newToken: string | undefined): void {
+      token = newToken;
+    },
+
+    async sendRequest<Body>(
+      request: ApiRequest,
+      schema: z.ZodType<Body>,
+    ): Promise<Body> {
+      return parseResponse(schema, await fetchResponse(request));
+    },
+
+    /** Resolves to undefined if the resource still has `etag`. */
+    async fetchIfModified<Body>(
+      path: string,
+      schema: z.ZodType<Body>,
+      etag: string | undefined,
+    ): Promise<{ body: Body; etag: string | undefined } | undefined> {
+      const response = await fetchResponse({
+        method: 'GET',
+        path,
+        headers: etag ? { 'If-None-Match': etag } : {},
+      });
+      return response.status === 304
+        ? undefined
+        : {
+            body: parseResponse(schema, response),
+            etag: response.headers.etag,
+          };
+    },
+  };
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;
