@@ -1,0 +1,32 @@
+import { maxBy } from 'es-toolkit';
+import type { HourForecast, TimeWindow } from './conditions';
+import { MINUTES_PER_DAY } from './local-time';
+
+const SCORE_TOLERANCE = 4;
+
+type RatedHour = Pick<HourForecast, 'minuteOfDay' | 'score' | 'warnings'>;
+
+/**
+ * Returns the longest run of consecutive `hours` that have no danger and score within
+ * `SCORE_TOLERANCE` of the best such hour. The earliest run wins a tie.
+ */
+export function findBestWindow(hours: RatedHour[]): TimeWindow | null {
+  const safeHours = hours.flatMap(({ minuteOfDay, score, warnings }) =>
+    score !== null && warnings.length === 0 ? [{ minuteOfDay, score }] : [],
+  );
+  const minScore =
+    Math.max(...safeHours.map(hour => hour.score)) - SCORE_TOLERANCE;
+  const bestHours = safeHours.filter(hour => hour.score >= minScore);
+
+  const runs: TimeWindow[] = [];
+  for (const { minuteOfDay } of bestHours) {
+    const endMinute = Math.min(minuteOfDay + 60, MINUTES_PER_DAY);
+    const lastRun = runs.at(-1);
+    if (lastRun?.endMinute === minuteOfDay) {
+      lastRun.endMinute = endMinute;
+    } else {
+      runs.push({ startMinute: minuteOfDay, endMinute });
+    }
+  }
+  return maxBy(runs, run => run.endMinute - run.startMinute) ?? null;
+}

@@ -1,0 +1,127 @@
+import { mean, sum } from 'es-toolkit';
+import { findBestWindow } from './best-window';
+import type {
+  DayForecast,
+  DaySummary,
+  HourForecast,
+  TimeWindow,
+} from './conditions';
+import type { LocalDay } from './local-days';
+import { DAY_MS, getZonedTime, HOUR_MS } from './local-time';
+import { computeFormulaScore, type ScoreInputs } from './score';
+import { isDanger, listWarnings } from './warnings';
+import {
+  aggregateValues,
+  getRecentRainMm,
+  hasThunderstorm,
+  type WeatherHour,
+  type WeatherSeries,
+} from './weather-series';
+import { getWeatherType } from './weather-type';
+
+const getMin = (values: number[]) => Math.min(...values);
+const getMax = (values: number[]) => Math.max(...values);
+
+function getScoreInputs({ hours, scoredHours }: LocalDay): ScoreInputs {
+  return {
+    waterTempC: aggregateValues(hours, 'waterTempC', mean),
+    waveHeightM: aggregateValues(scoredHours, 'waveHeightM', getMax),
+    windSpeedMs: aggregateValues(scoredHours, 'windSpeedMs', getMax),
+  };
+}
+
+export function summarizeDay(
+  day: LocalDay,
+  series: WeatherSeries,
+  hasShoreEntry: boolean,
+): DaySummary {
+  const inputs = getScoreInputs(day);
+  const formulaScore = computeFormulaScore(inputs);
+  const endMs = getMax(day.scoredHours.map(hour => hour.timeMs));
+  return {
+    date: day.date,
+    score: formulaScore?.score ?? null,
+    scoreReason: formulaScore?.reason ?? null,
+    warnings: listWarnings({
+      ...inputs,
+      recentRainMm: getRecentRainMm(series, endMs),
+      hasShoreEntry,
+      hasThunderstormNow: false,
+      hasThunderstormInDay: day.hours.some(hasThunderstorm),
+    }),
+    waveHeightMaxM: inputs.waveHeightM,
+  };
+}
+
+function buildHourForecast(hour: WeatherHour, day: LocalDay): HourForecast {
+  const warnings = listWarnings({
+    ...hour,
+    recentRainMm: null,
+    hasShoreEntry: false,
+    hasThunderstormNow: hasThunderstorm(hour),
+    hasThunderstormInDay: false,
+  });
+  return {
+    minuteOfDay: getZonedTime(hour.timeMs, day.timeZone).minuteOfDay,
+    isDaylight: day.daylightHours.includes(hour),
+    score: computeFormulaScore(hour)?.score ?? null,
+    warnings: warnings.filter(isDanger),
+    waveHeightM: hour.waveHeightM,
+    windSpeedMs: hour.windSpeedMs,
+    weather: getWeatherType(hour.weatherCode),
+  };
+}
+
+function getDaylight({ sunTimes, timeZone }: LocalDay): TimeWindow | null {
+  if (!sunTimes) {
+    return null;
+  }
+  const durationMs = sunTimes.sunsetMs - sunTimes.sunriseMs;
+  if (durationMs <= 0 || durationMs >= DAY_MS) {
+    return null;
+  }
+  return {
+    startMinute: getZonedTime(sunTimes.sunriseMs, timeZone).minuteOfDay,
+    endMinute: getZonedTime(sunTimes.sunsetMs, timeZone).minuteOfDay,
+  };
+}
+
+/** While daylight remains, the hours before `nowMs` are not candidates. */
+function getBestDaylightWindow(
+  day: LocalDay,
+  nowMs: number,
+): TimeWindow | null {
+  const remainingHours = day.scoredHours.filter(
+    hour => hour.timeMs + HOUR_MS > nowMs,
+  );
+  const hours = remainingHours.length > 0 ? remainingHours : day.scoredHours;
+  const best = findBestWindow(hours.map(hour => buildHourForecast(hour, day)));
+  const daylight = getDaylight(day);
+  if (!best || !daylight || daylight.endMinute <= best.startMinute) {
+    return best;
+  }
+  return { ...best, endMinute: Math.min(best.endMinute, daylight.endMinute) };
+}
+
+/** Returns the weather fields that a `DayForecast` adds to a `DaySummary`. */
+export function buildDayDetails(
+  day: LocalDay,
+  nowMs: number,
+): Omit<DayForecast, keyof DaySummary | 'tide'> {
+  const { hours, scoredHours } = day;
+  const { windSpeedMs, waterTempC } = getScoreInputs(day);
+  return {
+    windSpeedMaxMs: windSpeedMs,
+    waterTempC,
+    airTempMinC: aggregateValues(hours, 'airTempC', getMin),
+    airTempMaxC: aggregateValues(hours, 'airTempC', getMax),
+    precipitationMm: aggregateValues(hours, 'precipitationMm', sum),
+    uvIndexMax: aggregateValues(hours, 'uvIndex', getMax),
+    weather: getWeatherType(
+      aggregateValues(scoredHours, 'weatherCode', getMax),
+    ),
+    daylight: getDaylight(day),
+    bestWindow: getBestDaylightWindow(day, nowMs),
+    hours: hours.map(hour => buildHourForecast(hour, day)),
+  };
+}
