@@ -1,6 +1,6 @@
 import { errorResponseSchema, type FieldErrors } from '@sumbi/models/api';
 import type { AxiosInstance, AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -45,6 +45,7 @@ function parseResponse<Body>(
 /** Every method rejects with a `RequestError`. */
 export function createApiClient(httpClient: AxiosInstance) {
   let token: string | undefined;
+  let unauthorizedListener: ((error: RequestError) => void) | undefined;
 
   async function fetchResponse({
     method,
@@ -52,6 +53,7 @@ export function createApiClient(httpClient: AxiosInstance) {
     body,
     headers,
   }: ApiRequest): Promise<AxiosResponse> {
+    const requestToken = token;
     const response = await httpClient
       .request({
         method,
@@ -69,7 +71,12 @@ export function createApiClient(httpClient: AxiosInstance) {
         errorResponseSchema,
         response,
       ).error;
-      throw new RequestError(code, message, response.status, fields);
+      const error = new RequestError(code, message, response.status, fields);
+      // A late response to an earlier token says nothing about the current one.
+      if (response.status === 401 && token && token === requestToken) {
+        unauthorizedListener?.(error);
+      }
+      throw error;
     }
     return response;
   }
@@ -78,6 +85,20 @@ export function createApiClient(httpClient: AxiosInstance) {
     /** Sets the bearer token of later requests. Undefined means a guest. */
     setToken(newToken: string | undefined): void {
       token = newToken;
+    },
+
+    /** Sets the function to call when the server rejects the current token, on any request. */
+    setUnauthorizedListener(listener: (error: RequestError) => void): void {
+      unauthorizedListener = listener;
+    },
+
+    /** Sends a write whose response body the caller does not need. */
+    async sendCommand(request: ApiRequest): Promise<void> {
+      const response = await fetchResponse(request);
+      // A captive portal's page has status 200 and must not count as an acknowledgement.
+      if (response.status !== 204) {
+        parseResponse(z.object(), response);
+      }
     },
 
     async sendRequest<Body>(

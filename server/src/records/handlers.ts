@@ -1,0 +1,186 @@
+import {
+  MAX_BATCH_SIZE,
+  RECORD_ID_FIELDS,
+  type RecordType,
+} from '@sumbi/models/records';
+import type { Request, RequestHandler, Response } from 'express';
+import { z } from 'zod';
+import { parseInput } from '../http/api-error';
+import { createNotFoundError, findRecord } from './queries';
+import {
+  getOwnerScope,
+  runOwnerWrite,
+  type RecordsDependencies,
+} from './write-transaction';
+import {
+  createInputSchema,
+  deleteRecords,
+  fieldsSchema,
+  insertRecords,
+  patchRecord,
+  replaceRecords,
+} from './writes';
+
+const idFieldSchema = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
+const batchDeletionSchema = z.object({
+  ids: z.array(z.uuid()).max(MAX_BATCH_SIZE),
+});
+
+/** The profile's path has no id, because its id is the owner's. */
+function getPathId(
+  request: Request,
+  type: RecordType,
+  ownerId: string,
+): string {
+  return type === 'profile'
+    ? ownerId
+    : parseInput(idFieldSchema, request.params).id;
+}
+
+/** A repeated write can find its record deleted in the meantime. That is still a success. */
+function sendRecord(
+  response: Response,
+  status: number,
+  record: object | null | undefined,
+): void {
+  if (record) {
+    response.status(status).json(record);
+  } else {
+    response.status(204).end();
+  }
+}
+
+/** Each method creates the handler of one HTTP method for one record type. */
+export function createHandlerFactory(dependencies: RecordsDependencies) {
+  function createGetHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      const scope = await getOwnerScope(dependencies, request);
+      const id = getPathId(request, type, scope.ownerId);
+      const record = await findRecord(scope, type, id);
+      if (!record) {
+        throw createNotFoundError(type, id);
+      }
+      response.json(record);
+    };
+  }
+
+  function createPostHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      const scope = await runOwnerWrite(dependencies, request, context =>
+        insertRecords(context, type, [
+          parseInput(createInputSchema(context, type), request.body),
+        ]),
+      );
+      const { id } = parseInput(idFieldSchema, request.body);
+      sendRecord(response, 201, await findRecord(scope, type, id));
+    };
+  }
+
+  /** Unlike other records, a media item has a field that the server sets, and an upload target. */
+  function createMediaPostHandler(): RequestHandler {
+    return async (request, response) => {
+      const scope = await runOwnerWrite(dependencies, request, context => {
+        const item = parseInput(
+          createInputSchema(context, 'mediaItem'),
+          request.body,
+        );
+        return insertRecords(context, 'mediaItem', [
+          { ...item, status: 'pending' },
+        ]);
+      });
+      const { id } = parseInput(idFieldSchema, request.body);
+      const item = await findRecord(scope, 'mediaItem', id);
+      sendRecord(
+        response,
+        201,
+        item && { ...item, uploadPath: `/v1/media/${id}/content` },
+      );
+    };
+  }
+
+  function createPutHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      const scope = await runOwnerWrite(dependencies, request, context => {
+        const record = parseInput(createInputSchema(context, type), {
+          ...parseInput(fieldsSchema, request.body),
+          [RECORD_ID_FIELDS[type]]: request.params.id,
+        });
+        return replaceRecords(context, type, [record]);
+      });
+      const id = getPathId(request, type, scope.ownerId);
+      sendRecord(response, 200, await findRecord(scope, type, id));
+    };
+  }
+
+  function createPatchHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      const scope = await runOwnerWrite(dependencies, request, context =>
+        patchRecord(
+          context,
+          type,
+          getPathId(request, type, context.ownerId),
+          parseInput(fieldsSchema, request.body),
+        ),
+      );
+      const id = getPathId(request, type, scope.ownerId);
+      sendRecord(response, 200, await findRecord(scope, type, id));
+    };
+  }
+
+  function createDeleteHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      await runOwnerWrite(dependencies, request, async context => {
+        const id = getPathId(request, type, context.ownerId);
+        // An unknown UUID can be another user's, whereas a catalogue id is everyone's.
+        const isUuid = RECORD_ID_FIELDS[type] === 'id';
+        if (isUuid && (await findRecord(context, type, id)) === undefined) {
+          throw createNotFoundError(type, id);
+        }
+        await deleteRecords(context, type, [id]);
+      });
+      response.status(204).end();
+    };
+  }
+
+  function createBatchPostHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      await runOwnerWrite(dependencies, request, context => {
+        // The length is checked first, so that an oversized batch is not parsed.
+        const itemsSchema = z
+          .array(z.unknown())
+          .max(MAX_BATCH_SIZE)
+          .pipe(z.array(createInputSchema(context, type)));
+        const { items } = parseInput(
+          z.object({ items: itemsSchema }),
+          request.body,
+        );
+        return insertRecords(context, type, items);
+      });
+      response.status(204).end();
+    };
+  }
+
+  function createBatchDeleteHandler(type: RecordType): RequestHandler {
+    return async (request, response) => {
+      await runOwnerWrite(dependencies, request, context =>
+        deleteRecords(
+          context,
+          type,
+          parseInput(batchDeletionSchema, request.body).ids,
+        ),
+      );
+      response.status(204).end();
+    };
+  }
+
+  return {
+    createGetHandler,
+    createPostHandler,
+    createMediaPostHandler,
+    createPutHandler,
+    createPatchHandler,
+    createDeleteHandler,
+    createBatchPostHandler,
+    createBatchDeleteHandler,
+  };
+}

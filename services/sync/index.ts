@@ -1,0 +1,16 @@
+export { openOwnerStorage, type OwnerStorage } from './owner-storage';
+export type { RecordMap, RecordMaps } from './record-maps';
+export { RecordError } from './record-validation';
+export { createRecordWriter, type RecordWriter } from './record-writer';
+export {
+  EMPTY_REPLICA_STATE,
+  openReplica,
+  type Replica,
+  type ReplicaState,
+} from './replica';
+export {
+  createSyncEngine,
+  type SyncEngine,
+  type SyncStatus,
+} from './sync-engine';
+export type { SyncError } from './sync-errors';
