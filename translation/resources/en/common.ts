@@ -1,0 +1,43 @@
+export const common = {
+  tabs: {
+    Explore: 'Explore',
+    Encyclopedia: 'Encyclopedia',
+    Logbook: 'Logbook',
+    Profile: 'Profile',
+  },
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  openSettings: 'Open Settings',
+  retry: 'Try again',
+  save: 'Save',
+  seeAll: 'See all',
+  signIn: 'Sign in',
+  today: 'Today',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  regionAndCountry: '{{region}}, {{country}}',
+  errors: {
+    networkError: 'No connection. Check your signal and try again.',
+    rateLimited: 'Too many attempts. Wait a little and try again.',
+    server: 'Sumbi can’t do that right now. Try again shortly.',
+    unexpected:
+      'That didn’t work. Check that your phone has free space and try again.',
+  },
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+    restart: 'Restart Sumbi',
+  },
+};

@@ -1,0 +1,19 @@
+import { about } from './about';
+import { catalog } from './catalog';
+import { common } from './common';
+import { conditions } from './conditions';
+import { explore } from './explore';
+import { recommendations } from './recommendations';
+import { settings } from './settings';
+import { spotDetail } from './spot-detail';
+
+export const zh = {
+  about,
+  catalog,
+  common,
+  conditions,
+  explore,
+  recommendations,
+  settings,
+  spotDetail,
+};
