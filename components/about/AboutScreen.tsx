@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
+import {
+  ListRow,
+  ScrollScreen,
+  Section,
+  Text,
+  useDeviceServices,
+  Wordmark,
+} from '../common';
+import { CREDITS } from './credits';
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { appVersion, openUrl } = useDeviceServices();
+
+  return (
+    <ScrollScreen hasMargin={false}>
+      <View style={styles.banner}>
+        <Wordmark height={44} />
+        <Text color="onPrimary" align="center">
+          {t('about.nameOrigin')}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {t('about.version', { version: appVersion })}
+        </Text>
+      </View>
+      <Section title={t('about.catalogTitle')} style={styles.section}>
+        <Text>{t('about.catalogNote')}</Text>
+      </Section>
+      <Section title={t('about.creditsTitle')} style={styles.section} />
+      {CREDITS.map(credit => (
+        <ListRow
+          key={credit.name}
+          title={credit.name}
+          subtitle={t(`about.creditRoles.${credit.role}`)}
+          onPress={() => openUrl(credit.url)}
+        />
+      ))}
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    alignItems: 'center',
+    gap: 12,
+    padding: 24,
+    backgroundColor: colors.primary,
+  },
+  section: { paddingTop: 20, paddingHorizontal: PAGE_MARGIN },
+}));

@@ -1,0 +1,27 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { HeaderBar } from '../common';
+import { SettingsScreen } from '../settings';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const SCREEN_OPTIONS: BottomTabNavigationOptions = {
+  header: ({ options }) => (
+    <HeaderBar right={options.headerRight?.({ canGoBack: false })} />
+  ),
+};
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Profile" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './RootNavigator';
+export type * from './routes';

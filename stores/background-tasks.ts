@@ -1,0 +1,46 @@
+import { RequestError } from '../services/api-client';
+import type { DeviceServices } from '../services/device-services';
+import type { Stores } from '.';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+/** Refreshes the stores at launch, on foreground and on reconnect. Returns a function that stops. */
+export function startBackgroundTasks(
+  stores: Stores,
+  deviceServices: DeviceServices,
+): () => void {
+  /** A failed request is expected at sea: screens keep their stored data until the next refresh. */
+  function runTask(task: Promise<unknown>): void {
+    task.catch(error => {
+      if (!(error instanceof RequestError)) {
+        deviceServices.reportError(error);
+      }
+    });
+  }
+
+  function updateClock(): void {
+    stores.device.setState({ nowMs: Date.now() });
+  }
+
+  function refreshStores(): void {
+    updateClock();
+    runTask(stores.catalog.getState().refreshCatalog());
+    runTask(stores.location.getState().refreshPosition());
+  }
+
+  refreshStores();
+  const clockTimer = setInterval(updateClock, CLOCK_INTERVAL_MS);
+  const stopFunctions = [
+    () => clearInterval(clockTimer),
+    deviceServices.subscribeToForeground(refreshStores),
+    deviceServices.subscribeToNetwork(network => {
+      const hasReconnected =
+        network.isOnline && !stores.device.getState().isOnline;
+      stores.device.setState(network);
+      if (hasReconnected) {
+        refreshStores();
+      }
+    }),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}
