@@ -1,0 +1,38 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { configSchema, parseEnvironment } from '../server/src/config';
+import { runCommand } from '../server/src/run-command';
+import { DEFAULT_DATABASE_URL, openDevDatabase } from './database';
+import { servePreviewSource } from './preview/serve';
+import { startDevServer } from './server';
+
+const REACT_NATIVE_CLI = path.join(
+  __dirname,
+  '../node_modules/react-native/cli.js',
+);
+
+runCommand(async () => {
+  const config = parseEnvironment(configSchema.partial(), process.env);
+  const pool = await openDevDatabase(
+    config.DATABASE_URL ?? DEFAULT_DATABASE_URL,
+  );
+  const api = await startDevServer({
+    pool,
+    host: process.env.DEV_HOST || '127.0.0.1',
+    port: config.PORT ?? 3000,
+  });
+  const preview = await servePreviewSource(api.url);
+  const metro = fork(REACT_NATIVE_CLI, ['start', '--no-interactive']);
+
+  console.log(`
+Sumbi is running.
+  Preview  ${preview.url}
+  API      ${api.url}
+  Metro    http://localhost:8081
+`);
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  metro.kill();
+  process.exit();
+});
