@@ -6,6 +6,8 @@ import { runCommand } from '../server/src/run-command';
 import { DEFAULT_DATABASE_URL, openDevDatabase } from './database';
 import { servePreviewSource } from './preview/serve';
 import { startDevServer } from './server';
+import { printMail } from './stand-ins/mailer';
+import { TEST_LOGINS } from './test-logins';
 
 const REACT_NATIVE_CLI = path.join(
   __dirname,
@@ -21,6 +23,8 @@ runCommand(async () => {
     pool,
     host: process.env.DEV_HOST || '127.0.0.1',
     port: config.PORT ?? 3000,
+    config,
+    onMail: printMail,
   });
   const preview = await servePreviewSource(api.url);
   const metro = fork(REACT_NATIVE_CLI, ['start', '--no-interactive']);
@@ -30,6 +34,9 @@ Sumbi is running.
   Preview  ${preview.url}
   API      ${api.url}
   Metro    http://localhost:8081
+Test logins (the sign-in code prints here):
+  ${TEST_LOGINS.sample.email}  with sample data
+  ${TEST_LOGINS.empty.email}  empty
 `);
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../services/device-services';
 import type { Stores } from '.';
 
 const CLOCK_INTERVAL_MS = 60_000;
+const CONDITIONS_INTERVAL_MS = 5 * 60_000;
 
 /** Refreshes the stores at launch, on foreground and on reconnect. Returns a function that stops. */
 export function startBackgroundTasks(
@@ -22,16 +23,27 @@ export function startBackgroundTasks(
     stores.device.setState({ nowMs: Date.now() });
   }
 
+  function refreshConditions(): void {
+    runTask(stores.conditions.getState().refreshSummaries());
+  }
+
   function refreshStores(): void {
     updateClock();
+    refreshConditions();
+    runTask(stores.records.getState().syncRecords());
     runTask(stores.catalog.getState().refreshCatalog());
     runTask(stores.location.getState().refreshPosition());
   }
 
+  runTask(stores.account.getState().restoreSession());
   refreshStores();
-  const clockTimer = setInterval(updateClock, CLOCK_INTERVAL_MS);
+  const timers = [
+    setInterval(updateClock, CLOCK_INTERVAL_MS),
+    setInterval(refreshConditions, CONDITIONS_INTERVAL_MS),
+  ];
   const stopFunctions = [
-    () => clearInterval(clockTimer),
+    () => timers.forEach(clearInterval),
+    stores.records.getState().startSync(),
     deviceServices.subscribeToForeground(refreshStores),
     deviceServices.subscribeToNetwork(network => {
       const hasReconnected =

@@ -1,9 +1,13 @@
 import { createApiClient } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
 import { openLocalStorage } from '../services/local-storage';
+import { createAccountStore } from './account-store';
 import { createCatalogStore } from './catalog-store';
+import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
 import { createLocationStore } from './location-store';
+import { linkProfileSettings } from './profile-settings';
+import { createRecordsStore } from './records-store';
 import { createSettingsStore } from './settings-store';
 import { createToastStore } from './toast-store';
 
@@ -12,14 +16,29 @@ export function createStores(deviceServices: DeviceServices) {
   const storage = openLocalStorage(deviceServices.keyValueStorage);
   const apiClient = createApiClient(deviceServices.httpClient);
 
+  const account = createAccountStore({ storage, apiClient, deviceServices });
+  const records = createRecordsStore({
+    accountStore: account,
+    apiClient,
+    deviceServices,
+  });
+  const settings = createSettingsStore({
+    storage,
+    locale: deviceServices.locale,
+  });
+  linkProfileSettings(records, settings);
+
   return {
+    account,
+    records,
+    settings,
     catalog: createCatalogStore({ storage, apiClient }),
+    conditions: createConditionsStore({ localStorage: storage, apiClient }),
     device: createDeviceStore(),
     location: createLocationStore({
       storage,
       locationService: deviceServices.location,
     }),
-    settings: createSettingsStore({ storage, locale: deviceServices.locale }),
     toast: createToastStore(),
   };
 }

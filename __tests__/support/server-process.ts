@@ -5,8 +5,9 @@ import path from 'node:path';
 /**
  * Runs the server of test-server.ts for the duration of a Jest file. It is a child
  * process because the React Native environment cannot load its ESM-only packages.
+ * `getEnvironment` can return the weather and scorer variables, which select the real adapters.
  */
-export function setUpServerProcess() {
+export function setUpServerProcess({ getEnvironment = () => ({}) } = {}) {
   let child;
   let nextCallId = 0;
 
@@ -29,9 +30,13 @@ export function setUpServerProcess() {
   };
 
   beforeAll(async () => {
-    child = fork(path.join(__dirname, 'server-child.ts'), {
-      execArgv: ['--import', 'tsx'],
-    });
+    child = fork(
+      path.join(__dirname, 'server-child.ts'),
+      [JSON.stringify(await getEnvironment())],
+      {
+        execArgv: ['--import', 'tsx'],
+      },
+    );
     const [message] = await once(child, 'message');
     server.url = message.url;
   });

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 // Under Jest, the default entry point of axios sends requests through a mocked fetch.
 import axios from 'axios/dist/node/axios.cjs';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
+import { createPlainTokenStorage } from '../../dev/stand-ins/token-storage';
 
 /**
  * Creates an in-memory phone. Rendering the app twice with one device simulates a restart.
@@ -16,7 +17,6 @@ export function createTestDevice({
   const events = new EventEmitter();
   const sendHttpRequest = axios.getAdapter('http');
   let network = { isOnline: serverUrl !== undefined, isWifi: true };
-  let token;
 
   function subscribeToEvent(eventName, listener) {
     events.on(eventName, listener);
@@ -61,15 +61,7 @@ export function createTestDevice({
       },
     }),
     keyValueStorage: createMemoryStorage(),
-    tokenStorage: {
-      getToken: async () => token,
-      async setToken(newToken) {
-        token = newToken;
-      },
-      async clearToken() {
-        token = undefined;
-      },
-    },
+    tokenStorage: createPlainTokenStorage(createMemoryStorage()),
     location: {
       hasPermission: async () =>
         position !== undefined && device.calls.positionRequestCount > 0,

@@ -1,5 +1,8 @@
 import { createTemporaryDatabase } from '../../dev/database';
+import { createMemoryMailer } from '../../dev/stand-ins/mailer';
+import { createSampleWeatherProvider } from '../../dev/stand-ins/weather-provider';
 import { createApp } from '../../server/src/app';
+import { createConditionsService } from '../../server/src/conditions/service';
 import { startHttpServer } from '../../server/src/http/listen';
 import { createLogger } from '../../server/src/logger';
 
@@ -18,19 +21,37 @@ export function createTestClock() {
 }
 
 /** Starts one server instance on loopback, with stand-ins for the dependencies not in `overrides`. */
-export async function startServerInstance(pool, overrides = {}) {
+export async function startServerInstance(
+  pool,
+  {
+    clock = createTestClock(),
+    weatherProvider = createSampleWeatherProvider(clock),
+    ...overrides
+  } = {},
+) {
   const dependencies = {
     pool,
-    clock: createTestClock(),
+    clock,
+    weatherProvider,
     logger: createLogger('error'),
+    mailer: createMemoryMailer(),
     trustedProxyCount: 0,
     ...overrides,
   };
-  const { port, close } = await startHttpServer(createApp(dependencies), {
-    host: '127.0.0.1',
-    port: 0,
-  });
-  return { ...dependencies, url: `http://127.0.0.1:${port}`, close };
+  const conditionsService = createConditionsService(dependencies);
+  const server = await startHttpServer(
+    createApp({ ...dependencies, conditionsService }),
+    { host: '127.0.0.1', port: 0 },
+  );
+  return {
+    ...dependencies,
+    conditionsService,
+    url: `http://127.0.0.1:${server.port}`,
+    async close() {
+      await server.close();
+      await conditionsService.close();
+    },
+  };
 }
 
 /** Starts a server instance on a temporary database, which `close` drops. */

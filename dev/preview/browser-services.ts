@@ -4,14 +4,21 @@ import { noop } from 'es-toolkit';
 import { version } from '../../package.json';
 import type {
   DeviceServices,
+  KeyValueStorage,
   LocationService,
   Unsubscribe,
 } from '../../services/device-services';
-
-const TOKEN_KEY = 'keychainToken';
+import { createPlainTokenStorage } from '../stand-ins/token-storage';
 
 /** Naha, Okinawa. */
 const DEFAULT_POSITION = '26.2124,127.6792';
+
+const keyValueStorage: KeyValueStorage = {
+  getString: key => localStorage.getItem(key) ?? undefined,
+  setString: (key, value) => localStorage.setItem(key, value),
+  removeKey: key => localStorage.removeItem(key),
+  listKeys: () => Object.keys(localStorage),
+};
 
 function subscribeToEvents(
   eventNames: string[],
@@ -46,17 +53,8 @@ export function createBrowserServices(
   const browserLocale = new Intl.Locale(navigator.language).maximize();
   return {
     httpClient: axios.create({ baseURL: window.location.origin }),
-    keyValueStorage: {
-      getString: key => localStorage.getItem(key) ?? undefined,
-      setString: (key, value) => localStorage.setItem(key, value),
-      removeKey: key => localStorage.removeItem(key),
-      listKeys: () => Object.keys(localStorage),
-    },
-    tokenStorage: {
-      getToken: async () => localStorage.getItem(TOKEN_KEY) ?? undefined,
-      setToken: async token => localStorage.setItem(TOKEN_KEY, token),
-      clearToken: async () => localStorage.removeItem(TOKEN_KEY),
-    },
+    keyValueStorage,
+    tokenStorage: createPlainTokenStorage(keyValueStorage),
     location: createLocationStandIn(
       parameters.get('position') ?? DEFAULT_POSITION,
     ),

@@ -3,6 +3,7 @@ import type { Browser } from 'playwright-core';
 import { createI18n } from '../../translation';
 import type { DevServer } from '../server';
 import type { Scenario } from './scenario';
+import { signInBrowser } from './sign-in';
 import type { Variant } from './variants';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
@@ -85,6 +86,8 @@ export async function runScenario(
       language,
       t: createI18n(language).t,
       captureScreen,
+      signIn: login =>
+        signInBrowser(login, { page, server, previewUrl, language }),
       async openApp(route, parameters) {
         const query = new URLSearchParams({
           language,

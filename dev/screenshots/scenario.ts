@@ -3,12 +3,15 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { AppRoute } from '../navigation-state';
 import type { DevServer } from '../server';
+import type { TEST_LOGINS } from '../test-logins';
 
 export interface ScenarioContext {
   page: Page;
   server: DevServer;
   language: Language;
   t: TFunction;
+  /** Signs the device in to a test login whose data is reset first. Call it before `openApp`. */
+  signIn(login: keyof typeof TEST_LOGINS): Promise<void>;
   /** Launches the app on `route`. Device storage survives between calls within a scenario. */
   openApp(route: AppRoute, parameters?: { position?: string }): Promise<void>;
   /** Presses the visible control whose accessible name contains `name`. */

@@ -3,17 +3,25 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createAccountsRouter } from './accounts/routes';
 import { createCatalogCache } from './catalog/catalog-cache';
 import { createCatalogRouter } from './catalog/routes';
 import type { Clock } from './clock';
+import { createConditionsRouter } from './conditions/routes';
+import type { ConditionsService } from './conditions/service';
 import { createHealthRouter } from './health/routes';
 import { createErrorHandler, rejectUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
+import type { Mailer } from './mail/mailer';
+import { createRecordsRouter } from './records/routes';
+import { createReviewsRouter } from './reviews/routes';
 
 export interface AppDependencies {
   pool: Pool;
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
+  conditionsService: ConditionsService;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
 }
@@ -33,6 +41,10 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createHealthRouter(context));
   app.use(createCatalogRouter(context));
+  app.use(createConditionsRouter(context));
+  app.use(createAccountsRouter(context));
+  app.use(createRecordsRouter(context));
+  app.use(createReviewsRouter(context));
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));

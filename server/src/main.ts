@@ -1,29 +1,47 @@
 import { once } from 'node:events';
 import { createApp } from './app';
-import { systemClock } from './clock';
+import { systemClock as clock } from './clock';
+import { createConditionsService } from './conditions/service';
 import { configSchema, parseEnvironment } from './config';
 import { createPool } from './database';
 import { startHttpServer } from './http/listen';
 import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
 import { runCommand } from './run-command';
+import { createChatCompletionsScorer } from './scoring/chat-completions';
+import { createOpenMeteoProvider } from './weather/open-meteo';
 
 runCommand(async () => {
   const config = parseEnvironment(configSchema, process.env);
   const logger = createLogger('info');
-  const dependencies = {
-    pool: createPool(config.DATABASE_URL, logger),
-    clock: systemClock,
+  const pool = createPool(config.DATABASE_URL, logger);
+  const conditionsService = createConditionsService({
+    pool,
+    clock,
     logger,
-    trustedProxyCount: config.TRUST_PROXY,
-  };
-
-  const server = await startHttpServer(createApp(dependencies), {
-    port: config.PORT,
+    weatherProvider: createOpenMeteoProvider(config),
+    weatherDailyQuota: config.WEATHER_DAILY_QUOTA,
+    scorer: createChatCompletionsScorer(config),
   });
+  const app = createApp({
+    pool,
+    clock,
+    logger,
+    conditionsService,
+    mailer: createSmtpMailer({
+      smtpUrl: config.SMTP_URL,
+      from: config.MAIL_FROM,
+    }),
+    trustedProxyCount: config.TRUST_PROXY,
+  });
+
+  const server = await startHttpServer(app, { port: config.PORT });
+  conditionsService.startBackgroundRefresh();
   logger.info({ port: server.port }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await server.close();
-  await dependencies.pool.end();
+  await conditionsService.close();
+  await pool.end();
   logger.info('Server stopped');
 });
