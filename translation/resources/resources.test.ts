@@ -9,7 +9,9 @@ function getPlaceholdersByKey(resource) {
   const texts = omitBy(flattenObject(resource), (_text, key) =>
     key.endsWith('_one'),
   );
-  return mapValues(texts, text => uniq(text.match(/{{\w+/g) ?? []).sort());
+  return mapValues(texts, text =>
+    uniq(String(text).match(/{{\w+/g) ?? []).sort(),
+  );
 }
 
 test.each(Object.entries({ ko, ja, zh }))(
