@@ -1,0 +1,86 @@
+import type { Activity, Difficulty, EntryType, SiteType } from '../catalog';
+import { getDisplayUnit, type UnitSystem } from '../units';
+import { isInSeasonNow, type SpotListing } from './listing';
+
+/** Inclusive. A null bound is open. */
+export interface ValueRange {
+  min: number | null;
+  max: number | null;
+}
+
+export const OPEN_RANGE: ValueRange = { min: null, max: null };
+
+/** Filters combine with AND, and the values of one filter with OR. An empty list accepts all. */
+export interface SpotFilters {
+  activities: Activity[];
+  difficulties: Difficulty[];
+  entryTypes: EntryType[];
+  siteTypes: SiteType[];
+  maxDepthRangeM: ValueRange;
+  waterTempRangeC: ValueRange;
+  isInSeason: boolean;
+  speciesId: string | null;
+}
+
+export const EMPTY_FILTERS: SpotFilters = {
+  activities: [],
+  difficulties: [],
+  entryTypes: [],
+  siteTypes: [],
+  maxDepthRangeM: OPEN_RANGE,
+  waterTempRangeC: OPEN_RANGE,
+  isInSeason: false,
+  speciesId: null,
+};
+
+export function isBounded({ min, max }: ValueRange): boolean {
+  return min !== null || max !== null;
+}
+
+function isInRange(
+  value: number | null,
+  { min, max }: ValueRange,
+  tolerance = 0,
+): boolean {
+  return (
+    value !== null &&
+    (min === null || value >= min - tolerance) &&
+    (max === null || value <= max + tolerance)
+  );
+}
+
+function includesAny<Value>(values: Value[], selection: Value[]): boolean {
+  return selection.some(value => values.includes(value));
+}
+
+export function filterListings(
+  listings: readonly SpotListing[],
+  filters: SpotFilters,
+  units: UnitSystem,
+): SpotListing[] {
+  const { activities, difficulties, entryTypes, siteTypes, speciesId } =
+    filters;
+  const hasDepthRange = isBounded(filters.maxDepthRangeM);
+  const hasWaterTempRange = isBounded(filters.waterTempRangeC);
+  // Rows show whole degrees, so 25.6 °C reads "26 °C" and belongs to a range that starts at 26.
+  const roundingToleranceC = 0.49 / getDisplayUnit('temperature', units).factor;
+
+  return listings.filter(listing => {
+    const { spot, conditions } = listing;
+    return (
+      (difficulties.length === 0 || difficulties.includes(spot.difficulty)) &&
+      (activities.length === 0 || includesAny(spot.activities, activities)) &&
+      (entryTypes.length === 0 || includesAny(spot.entryTypes, entryTypes)) &&
+      (siteTypes.length === 0 || includesAny(spot.siteTypes, siteTypes)) &&
+      (speciesId === null || spot.speciesIds.includes(speciesId)) &&
+      (!hasDepthRange || isInRange(spot.maxDepthM, filters.maxDepthRangeM)) &&
+      (!hasWaterTempRange ||
+        isInRange(
+          conditions?.waterTempC ?? null,
+          filters.waterTempRangeC,
+          roundingToleranceC,
+        )) &&
+      (!filters.isInSeason || isInSeasonNow(listing))
+    );
+  });
+}

@@ -1,0 +1,5 @@
+export * from './filters';
+export * from './listing';
+export * from './sort';
+export * from './spot-facts';
+export * from './spot-search';

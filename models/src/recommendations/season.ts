@@ -1,0 +1,35 @@
+import {
+  compareDistances,
+  compareRatings,
+  isInSeasonNow,
+  isWholeYear,
+  type SpotListing,
+} from '../explore';
+import { getHemisphere, type Hemisphere } from '../geo';
+
+/** Spots that are good all year come last, because this month is nothing special there. */
+function compareSeasonalSpots(a: SpotListing, b: SpotListing): number {
+  const aMonths = a.spot.bestMonthsNorth;
+  const bMonths = b.spot.bestMonthsNorth;
+  return (
+    Number(isWholeYear(aMonths)) - Number(isWholeYear(bMonths)) ||
+    compareDistances(a, b) ||
+    aMonths.length - bMonths.length ||
+    compareRatings(a, b)
+  );
+}
+
+/** Returns the spots of `hemisphere` that are in one of their best months, open and not dangerous. */
+export function recommendForSeason(
+  listings: readonly SpotListing[],
+  hemisphere: Hemisphere,
+): SpotListing[] {
+  return listings
+    .filter(
+      listing =>
+        getHemisphere(listing.spot.lat) === hemisphere &&
+        listing.conditions?.status !== 'danger' &&
+        isInSeasonNow(listing),
+    )
+    .sort(compareSeasonalSpots);
+}

@@ -1,0 +1,118 @@
+import { normalizeText } from './normalize';
+
+// The conjoining jamo to which `normalizeText` reduces Hangul.
+const CONSONANT = '[\u1100-\u1112]';
+const VOWEL = '[\u1161-\u1175]';
+const CONSONANTS_ONLY = new RegExp(`^${CONSONANT}+$`);
+
+// Korean, Japanese and Chinese are typed with or without spaces, so they are indexed without.
+const CJK_CHARACTER = '[\u1100-\u11ff\u3000-\u9fff]';
+const SPACES_BEFORE_CJK = new RegExp(` +(?=${CJK_CHARACTER})`, 'g');
+const STARTS_WITH_CJK = new RegExp(`^${CJK_CHARACTER}`);
+
+type TextGroup = readonly (string | null | undefined)[];
+
+interface IndexEntry<Item> {
+  item: Item;
+  /** Element `n` joins the groups 0 to `n`. */
+  cumulativeTexts: string[];
+  fullText: string;
+}
+
+export type SearchIndex<Item> = readonly IndexEntry<Item>[];
+
+type TextPredicate = (text: string) => boolean;
+
+/** `getTextGroups` returns an item's texts by descending importance, such as `[names, [region]]`. */
+export function createSearchIndex<Item>(
+  items: readonly Item[],
+  getTextGroups: (item: Item) => TextGroup[],
+): SearchIndex<Item> {
+  return items.map(item => {
+    const cumulativeTexts: string[] = [];
+    let fullText = '';
+    for (const group of getTextGroups(item)) {
+      const groupText = normalizeText(group.join(' '));
+      fullText += ` ${groupText.replace(SPACES_BEFORE_CJK, '')}`;
+      cumulativeTexts.push(fullText);
+    }
+    return { item, cumulativeTexts, fullText };
+  });
+}
+
+/** Matches consecutive syllables by their initial consonants: ㅁㅅ for 문섬. */
+function createInitialsPredicate(initials: string): TextPredicate {
+  const syllables = [...initials].map(initial => `${initial}${VOWEL}+`);
+  const pattern = new RegExp(syllables.join(`${CONSONANT}*`));
+  return text => pattern.test(text);
+}
+
+function createTermPredicate(
+  term: string,
+  position: 'wordStart' | 'anywhere',
+): TextPredicate {
+  if (CONSONANTS_ONLY.test(term)) {
+    return createInitialsPredicate(term);
+  }
+  const substring =
+    position === 'anywhere' || STARTS_WITH_CJK.test(term) ? term : ` ${term}`;
+  return text => text.includes(substring);
+}
+
+function createQueryPredicate(
+  query: string,
+  position: 'wordStart' | 'anywhere',
+): TextPredicate {
+  const predicates = normalizeText(query)
+    .split(/ +/)
+    .map(term => createTermPredicate(term, position));
+  return text => predicates.every(predicate => predicate(text));
+}
+
+/**
+ * Returns the rank of each item that contains every term of `query`, in the order of the index.
+ * Lower is better: matches at the start of words rank by group, followed by matches inside words.
+ * A blank query matches every item.
+ */
+export function rankMatches<Item>(
+  index: SearchIndex<Item>,
+  query: string,
+): Map<Item, number> {
+  const hasTerms = createQueryPredicate(query, 'anywhere');
+  const hasTermsAtWordStarts = createQueryPredicate(query, 'wordStart');
+  const ranksByItem = new Map<Item, number>();
+  for (const { item, cumulativeTexts, fullText } of index) {
+    if (hasTerms(fullText)) {
+      const groupIndex = cumulativeTexts.findIndex(hasTermsAtWordStarts);
+      ranksByItem.set(
+        item,
+        groupIndex === -1 ? cumulativeTexts.length : groupIndex,
+      );
+    }
+  }
+  return ranksByItem;
+}
+
+/** A stable sort in linear time for small integer ranks. Omits items whose rank is undefined. */
+export function sortByRank<Item>(
+  items: Iterable<Item>,
+  getRank: (item: Item) => number | undefined,
+): Item[] {
+  const buckets: Item[][] = [];
+  for (const item of items) {
+    const rank = getRank(item);
+    if (rank !== undefined) {
+      (buckets[rank] ??= []).push(item);
+    }
+  }
+  return buckets.flat();
+}
+
+/** Returns the items that match `query`, best first. Equal matches keep the order of the index. */
+export function searchItems<Item>(
+  index: SearchIndex<Item>,
+  query: string,
+): Item[] {
+  const ranksByItem = rankMatches(index, query);
+  return sortByRank(ranksByItem.keys(), item => ranksByItem.get(item));
+}
