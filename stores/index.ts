@@ -5,6 +5,7 @@ import { createAccountStore } from './account-store';
 import { createCatalogStore } from './catalog-store';
 import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
+import { createExploreStore } from './explore-store';
 import { createLocationStore } from './location-store';
 import { linkProfileSettings } from './profile-settings';
 import { createRecordsStore } from './records-store';
@@ -35,6 +36,10 @@ export function createStores(deviceServices: DeviceServices) {
     catalog: createCatalogStore({ storage, apiClient }),
     conditions: createConditionsStore({ localStorage: storage, apiClient }),
     device: createDeviceStore(),
+    explore: createExploreStore({
+      storage,
+      reportError: deviceServices.reportError,
+    }),
     location: createLocationStore({
       storage,
       locationService: deviceServices.location,

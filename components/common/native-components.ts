@@ -1,12 +1,7 @@
 import type { Position } from '@sumbi/models/geo';
+import type { MapRegion } from '@sumbi/models/map';
 import type { ComponentType, ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
-/** The centre and the extent of a viewport, in degrees. `lonDelta` is in (0, 360]. */
-export interface MapRegion extends Position {
-  latDelta: number;
-  lonDelta: number;
-}
 
 export interface MapMarker {
   /** Must change whenever `content` does: the native map keeps a bitmap of it. */
@@ -44,3 +39,5 @@ export interface NativeComponents {
   /** Undefined where no map can be shown: an Android build without a Maps key. */
   MapView: ComponentType<MapViewProps> | undefined;
 }
+
+export type { MapRegion };

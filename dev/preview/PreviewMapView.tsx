@@ -1,3 +1,4 @@
+import type { MapRegion } from '@sumbi/models/map';
 import {
   Suspense,
   useEffect,
@@ -8,7 +9,7 @@ import {
   type PointerEvent,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { MapRegion, MapViewProps } from '../../components/common';
+import type { MapViewProps } from '../../components/common';
 import { useTheme } from '../../stylesheets/theme';
 import { Coastlines } from './Coastlines';
 import {

@@ -1,7 +1,7 @@
 import type { Position } from '@sumbi/models/geo';
+import type { MapRegion } from '@sumbi/models/map';
 import { geoMercator, type GeoProjection } from 'd3-geo';
 import { clamp } from 'es-toolkit';
-import type { MapRegion } from '../../components/common';
 
 export interface Size {
   width: number;
