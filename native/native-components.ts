@@ -1,0 +1,11 @@
+import { Platform } from 'react-native';
+import type { NativeComponents } from '../components/common/native-components';
+import { NativeMapView } from './NativeMapView';
+
+export function createNativeComponents(
+  googleMapsApiKey: string | undefined,
+): NativeComponents {
+  // Google Maps crashes the app without a key. iOS uses Apple Maps, which needs none.
+  const canShowMap = Platform.OS === 'ios' || Boolean(googleMapsApiKey);
+  return { MapView: canShowMap ? NativeMapView : undefined };
+}
