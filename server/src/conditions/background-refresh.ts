@@ -86,14 +86,25 @@ export function createBackgroundRefresh(
     pausedUntilMs = clock.now().getTime() + Math.min(durationMs, MAX_PAUSE_MS);
   }
 
+  function recordFailure(spots: Spot[]): void {
+    failedSpotCount += spots.length;
+    // A single failed spot does not indicate an outage.
+    if (failedSpotCount > 1) {
+      pauseFetching(failedSpotCount * PAUSE_PER_FAILED_SPOT_MS);
+    }
+  }
+
   async function fetchBatch(spots: Spot[]): Promise<void> {
     const results = await fetcher.fetchWeather(spots, 'background');
     // One job at a time, and not awaited: a slow model must not delay the weather.
     for (const weather of results) {
       scoringQueue = scoringQueue.then(createScoringJob(context, weather));
     }
-    failedSpotCount = results.length > 0 ? 0 : failedSpotCount + spots.length;
-    pauseFetching(failedSpotCount * PAUSE_PER_FAILED_SPOT_MS);
+    if (results.length > 0) {
+      failedSpotCount = 0;
+    } else {
+      recordFailure(spots);
+    }
   }
 
   async function handleBatchError(error: unknown, spots: Spot[]) {
@@ -109,9 +120,7 @@ export function createBackgroundRefresh(
       // One unsupported location fails its whole batch.
       await refreshInBatches(spots, 1);
     } else {
-      failedSpotCount += spots.length;
-      // A single failed spot is no sign of an outage.
-      pauseFetching((failedSpotCount - 1) * PAUSE_PER_FAILED_SPOT_MS);
+      recordFailure(spots);
     }
   }
 

@@ -17,8 +17,8 @@ import {
 
 export const FETCH_TIMEOUT_MS = 20_000;
 const CLAIM_DURATION_MS = FETCH_TIMEOUT_MS + 10_000;
-/** Keeps a burst of requests for one site from repeating a failed fetch. */
-const RETRY_DELAY_MS = 5000;
+/** Keeps a burst of requests from repeating a failed fetch. The background refresh schedules its own retries. */
+const RETRY_DELAYS_MS = { request: 5000, background: 0 };
 
 export interface FetchedWeather {
   site: ConditionsSite;
@@ -93,7 +93,7 @@ export function createWeatherFetcher({
       now: clock.now(),
       claimMs: CLAIM_DURATION_MS,
       ttlMs: CONDITIONS_TTL_MS,
-      retryDelayMs: RETRY_DELAY_MS,
+      retryDelayMs: RETRY_DELAYS_MS[trigger],
     });
     if (keys.length === 0) {
       return [];
