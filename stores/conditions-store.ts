@@ -66,6 +66,7 @@ export function createConditionsStore({
   );
   let listEtag: string | undefined;
   let pendingListRefresh: Promise<void> | undefined;
+  const pendingDetailRefreshes = new Map<string, Promise<RefreshStatus>>();
 
   function deriveViews() {
     const nowMs = Date.now();
@@ -116,20 +117,25 @@ export function createConditionsStore({
       return 'loaded';
     }
 
-    async function fetchDetails({
+    /** Publishes the stored details at once, and then the server's. */
+    async function loadDetails({
       spotId,
       spotKind,
     }: SpotReference): Promise<RefreshStatus> {
+      const storedDetails = storage.readDetails(spotId);
+      if (storedDetails) {
+        setDetails(storedDetails);
+      }
       const details = await apiClient.sendRequest(
         { method: 'GET', path: `${SPOT_PATHS[spotKind]}/${spotId}/conditions` },
         conditionsSchema,
       );
-      storage.writeDetails(details);
       setDetails(details);
       mergeSummaries({
         items: [conditionsSummarySchema.parse(details)],
         source: details.source,
       });
+      storage.writeDetails(details);
       return 'loaded';
     }
 
@@ -158,11 +164,13 @@ export function createConditionsStore({
       },
 
       refreshDetails(spot) {
-        const storedDetails = storage.readDetails(spot.spotId);
-        if (storedDetails) {
-          setDetails(storedDetails);
-        }
-        return fetchDetails(spot).catch(getFailureStatus);
+        const refresh =
+          pendingDetailRefreshes.get(spot.spotId) ??
+          loadDetails(spot)
+            .catch(getFailureStatus)
+            .finally(() => pendingDetailRefreshes.delete(spot.spotId));
+        pendingDetailRefreshes.set(spot.spotId, refresh);
+        return refresh;
       },
 
       async prefetchDetails(spots) {

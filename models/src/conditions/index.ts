@@ -1,5 +1,6 @@
 export * from './build-conditions';
 export * from './conditions';
+export * from './detailed-view';
 export * from './local-time';
 export * from './score';
 export * from './suit';

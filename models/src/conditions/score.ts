@@ -31,6 +31,14 @@ export const SCORE_BAND_RANGES = {
   poor: { min: 0, max: 39 },
 } satisfies Record<ScoreBand, unknown>;
 
+/** The formula subtracts nothing within these limits. */
+export const IDEAL_CONDITIONS = {
+  maxWaveHeightM: 0.5,
+  maxWindSpeedMs: 5,
+  minWaterTempC: 20,
+  maxWaterTempC: 32,
+};
+
 export const MAX_MODEL_SCORE_DIFFERENCE = 20;
 
 const MIN_CALM_SCORE = 95;
@@ -69,11 +77,16 @@ export function computePenalties({
   if (waveHeightM === null || windSpeedMs === null || waterTempC === null) {
     return null;
   }
-  const tempDifference = Math.abs(convertToHundredths(waterTempC) - 2600);
+  const excessWaveHeightM = waveHeightM - IDEAL_CONDITIONS.maxWaveHeightM;
+  const excessWindSpeedMs = windSpeedMs - IDEAL_CONDITIONS.maxWindSpeedMs;
+  const excessTempC = Math.max(
+    IDEAL_CONDITIONS.minWaterTempC - waterTempC,
+    waterTempC - IDEAL_CONDITIONS.maxWaterTempC,
+  );
   return {
-    waves: clamp(25 * (convertToHundredths(waveHeightM) - 50), 0, 5000),
-    wind: clamp(3 * (convertToHundredths(windSpeedMs) - 500), 0, 3000),
-    water: clamp(2 * (tempDifference - 600), 0, 2000),
+    waves: clamp(25 * convertToHundredths(excessWaveHeightM), 0, 5000),
+    wind: clamp(3 * convertToHundredths(excessWindSpeedMs), 0, 3000),
+    water: clamp(2 * convertToHundredths(excessTempC), 0, 2000),
   };
 }
 
@@ -87,7 +100,9 @@ function getLargestPenaltyReason(
   if (wind >= water) {
     return wind >= STRONG_WIND_PENALTY ? 'strongWind' : 'breeze';
   }
-  return waterTempC !== null && waterTempC > 26 ? 'hotWater' : 'coldWater';
+  return waterTempC !== null && waterTempC > IDEAL_CONDITIONS.maxWaterTempC
+    ? 'hotWater'
+    : 'coldWater';
 }
 
 /** Returns null if an input is missing. */

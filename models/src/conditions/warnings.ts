@@ -13,6 +13,9 @@ const CAUTIONS = [
 export const WARNINGS = [...DANGERS, ...CAUTIONS] as const;
 export type Warning = (typeof WARNINGS)[number];
 
+export const DANGEROUS_WAVE_HEIGHT_M = 2.5;
+export const DANGEROUS_WIND_SPEED_MS = 14;
+
 export type WarningLevel = 'danger' | 'caution';
 
 export interface WarningInputs extends ScoreInputs {
@@ -30,8 +33,8 @@ function isAtLeast(value: number | null, threshold: number): boolean {
 /** Uses whichever inputs exist. A danger replaces the caution about the same input. */
 export function listWarnings(inputs: WarningInputs): Warning[] {
   const { waveHeightM, windSpeedMs, waterTempC, hasThunderstormNow } = inputs;
-  const dangerousWaves = isAtLeast(waveHeightM, 2.5);
-  const dangerousWind = isAtLeast(windSpeedMs, 14);
+  const dangerousWaves = isAtLeast(waveHeightM, DANGEROUS_WAVE_HEIGHT_M);
+  const dangerousWind = isAtLeast(windSpeedMs, DANGEROUS_WIND_SPEED_MS);
   const isActive: Record<Warning, boolean> = {
     thunderstorm: hasThunderstormNow,
     dangerousWaves,

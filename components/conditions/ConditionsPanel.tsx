@@ -1,0 +1,69 @@
+import type { Spot } from '@sumbi/models/catalog';
+import {
+  isRoughForSnorkeling,
+  type DetailedView,
+} from '@sumbi/models/conditions';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { Card, Text } from '../common';
+import { CurrentMeasurements } from './CurrentMeasurements';
+import { ExplanationSheet } from './ExplanationSheet';
+import { ScoreSummary } from './ScoreSummary';
+import { SourceCredit } from './SourceCredit';
+import { WarningList } from './WarningList';
+
+export type PanelSpot = Pick<Spot, 'waterType' | 'activities' | 'hazards'>;
+
+export function ConditionsPanel({
+  view,
+  spot,
+}: {
+  view: DetailedView;
+  spot: PanelSpot;
+}) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isDangerous = view.status === 'danger';
+  const hazards = spot.hazards.map(hazard => t(`catalog.hazards.${hazard}`));
+
+  return (
+    <Card>
+      <ScoreSummary
+        view={view}
+        waterType={spot.waterType}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Divider />
+      <CurrentMeasurements view={view} />
+      <WarningList
+        // The first danger is the headline.
+        warnings={isDangerous ? view.warnings.slice(1) : view.warnings}
+        hasSnorkelCaution={
+          !isDangerous &&
+          spot.activities.includes('snorkel') &&
+          isRoughForSnorkeling(view)
+        }
+      />
+      <View>
+        {view.score !== null && (
+          <Text variant="small" color="secondaryText">
+            {t('conditions.scope')}
+          </Text>
+        )}
+        {hazards.length > 0 && (
+          <Text variant="small" weight="medium">
+            {t('conditions.hazards', { hazards: hazards.join(' · ') })}
+          </Text>
+        )}
+        <SourceCredit />
+      </View>
+      <ExplanationSheet
+        view={view}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Card>
+  );
+}
