@@ -2,12 +2,8 @@ export { openOwnerStorage, type OwnerStorage } from './owner-storage';
 export type { RecordMap, RecordMaps } from './record-maps';
 export { RecordError } from './record-validation';
 export { createRecordWriter, type RecordWriter } from './record-writer';
-export {
-  EMPTY_REPLICA_STATE,
-  openReplica,
-  type Replica,
-  type ReplicaState,
-} from './replica';
+export { openReplica, type Replica } from './replica';
+export { EMPTY_REPLICA_STATE, type ReplicaState } from './replica-state';
 export {
   createSyncEngine,
   type SyncEngine,

@@ -15,6 +15,8 @@ interface MutationHeader {
 interface SaveMutation extends MutationHeader {
   operation: 'save';
   records: UserRecord[];
+  /** Set if it uploads the phone's copy to a server that was restored from a backup. */
+  isRecovery?: boolean;
 }
 
 interface PatchMutation extends MutationHeader {

@@ -18,18 +18,3 @@ export function mapRecordTypes<Value>(getValue: (type: RecordType) => Value) {
     RECORD_TYPES.map(type => [type, getValue(type)]),
   ) as Record<RecordType, Value>;
 }
-
-/** Compares the records by identity. */
-export function haveSameRecords(first: RecordMap, second: RecordMap): boolean {
-  return (
-    first.size === second.size &&
-    [...first.keys()].every(id => first.get(id) === second.get(id))
-  );
-}
-
-export function haveSameIds(
-  first: ReadonlySet<string>,
-  second: ReadonlySet<string>,
-): boolean {
-  return first.size === second.size && [...first].every(id => second.has(id));
-}

@@ -6,6 +6,7 @@ import {
   type RecordType,
   type UserRecord,
 } from '@sumbi/models/records';
+import { isUndefined, omitBy } from 'es-toolkit';
 import { pickChangedFields, pickFields } from './changed-fields';
 import type { Mutation } from './mutation';
 import {
@@ -88,7 +89,11 @@ export function createRecordWriter({
     const savedRecords = getRecords(type);
     const timestamps = createTimestamps(new Date());
     const records = inputs.map(input =>
-      parseRecord(type, { id: createUuid(), ...timestamps, ...input }),
+      parseRecord(type, {
+        id: createUuid(),
+        ...timestamps,
+        ...omitBy(input, isUndefined),
+      }),
     );
     const newRecords = records.filter(
       record => !savedRecords.has(getRecordId(type, record)),

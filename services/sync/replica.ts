@@ -8,17 +8,16 @@ import {
 import { isEqual, without } from 'es-toolkit';
 import type { RequestError } from '../api-client';
 import type { LocalStorage } from '../local-storage';
-import { applyMutations, listRecordIds, type Mutation } from './mutation';
+import type { Mutation } from './mutation';
 import { openMutationQueue } from './mutation-queue';
-import { createSaveMutations } from './mutation-requests';
-import {
-  haveSameIds,
-  haveSameRecords,
-  mapRecordTypes,
-  type RecordMap,
-  type RecordMaps,
-} from './record-maps';
+import { mapRecordTypes } from './record-maps';
+import { createRecoveryPatches, createRecoverySaves } from './recovery';
 import { getRejectedRecords } from './rejection';
+import {
+  deriveRecords,
+  EMPTY_REPLICA_STATE,
+  type ReplicaState,
+} from './replica-state';
 import { openSnapshot } from './snapshot';
 import { openSyncErrorList, type SyncError } from './sync-errors';
 
@@ -31,24 +30,6 @@ interface SyncCursor {
   /** When the last page was pulled. Null while pages remain. */
   completedAt: string | null;
 }
-
-/** A record, map or list keeps its identity until its content changes. */
-export interface ReplicaState {
-  /** The snapshot with the queue applied. */
-  records: RecordMaps;
-  /** The ids of the saved, edited and deleted records that are waiting to sync. */
-  pendingIds: Record<RecordType, ReadonlySet<string>>;
-  syncErrors: readonly SyncError[];
-  /** When the last pull completed. Null while `records` can lack some of the server's: before the first pull and between pages. */
-  lastSyncedAt: string | null;
-}
-
-export const EMPTY_REPLICA_STATE: ReplicaState = {
-  records: mapRecordTypes(() => new Map<string, never>()),
-  pendingIds: mapRecordTypes(() => new Set()),
-  syncErrors: [],
-  lastSyncedAt: null,
-};
 
 /** Opens one owner's records on the phone. Every method throws if device storage fails. */
 export function openReplica({
@@ -73,30 +54,13 @@ export function openReplica({
     previous: ReplicaState,
     changedTypes: RecordType[],
   ): ReplicaState {
-    const mutations = queue.listMutations();
-    const records: Record<RecordType, RecordMap> = { ...previous.records };
-    const pendingIds = { ...previous.pendingIds };
-    for (const type of new Set(changedTypes)) {
-      const currentRecords = applyMutations(
-        type,
-        snapshots[type].getRecords(),
-        mutations,
-      );
-      if (!haveSameRecords(currentRecords, records[type])) {
-        records[type] = currentRecords;
-      }
-      const currentIds = new Set(
-        mutations
-          .filter(mutation => mutation.type === type)
-          .flatMap(listRecordIds),
-      );
-      if (!haveSameIds(currentIds, pendingIds[type])) {
-        pendingIds[type] = currentIds;
-      }
-    }
     return {
-      records: records as RecordMaps,
-      pendingIds,
+      ...deriveRecords({
+        previous,
+        changedTypes,
+        snapshots,
+        mutations: queue.listMutations(),
+      }),
       syncErrors: syncErrorList.listSyncErrors(),
       lastSyncedAt: cursor?.completedAt ?? null,
     };
@@ -104,12 +68,7 @@ export function openReplica({
 
   /** Always the last step of a method, because `onChange` can call back into the replica. */
   function publishState(changedTypes: RecordType[]): void {
-    state = computeState(
-      state,
-      changedTypes.includes('diveLog')
-        ? [...changedTypes, 'mediaItem']
-        : changedTypes,
-    );
+    state = computeState(state, changedTypes);
     onChange(state);
   }
 
@@ -144,6 +103,14 @@ export function openReplica({
     /** Call it after a complete pull, which has put their effects in the snapshot. */
     removeAcknowledgedMutations(): void {
       const mutations = queue.listMutations().slice(0, acknowledgedCount);
+      queue.appendMutations(
+        createRecoveryPatches({
+          acknowledgedMutations: mutations,
+          localLogs: state.records.diveLog,
+          serverLogs: snapshots.diveLog.getRecords(),
+          createUuid,
+        }),
+      );
       while (acknowledgedCount > 0) {
         queue.removeFirstMutation();
         acknowledgedCount -= 1;
@@ -224,7 +191,7 @@ export function openReplica({
         const records = recordIds.flatMap(
           id => state.records[type].get(id) ?? [],
         );
-        return createSaveMutations(type, records, createUuid);
+        return createRecoverySaves(type, records, createUuid);
       });
       acknowledgedCount = 0;
       queue.prependMutations(mutations);

@@ -1,0 +1,77 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import request from 'supertest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { createEmail } from '../../../__tests__/support/accounts';
+import { startTestServer } from '../../../__tests__/support/test-server';
+import { createSmtpMailer } from './mailer';
+
+const receivedMails = [];
+let smtpServer;
+let smtpPort = 0;
+let server;
+
+async function startSmtpServer() {
+  smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, _session, callback) {
+      receivedMails.push(await simpleParser(stream));
+      callback();
+    },
+  });
+  const listener = smtpServer.listen(smtpPort, '127.0.0.1');
+  await once(listener, 'listening');
+  smtpPort = listener.address().port;
+}
+
+function stopSmtpServer() {
+  return new Promise(resolve => smtpServer.close(resolve));
+}
+
+function requestCode(email, language = 'en') {
+  return request(server.url).post('/v1/auth/codes').send({ email, language });
+}
+
+beforeAll(async () => {
+  await startSmtpServer();
+  server = await startTestServer({
+    mailer: createSmtpMailer({
+      smtpUrl: `smtp://127.0.0.1:${smtpPort}`,
+      from: 'Sumbi <sign-in@sumbi.test>',
+    }),
+  });
+});
+
+afterAll(async () => {
+  await server.close();
+  await stopSmtpServer();
+});
+
+it('delivers a code that signs the recipient in', async () => {
+  await requestCode(createEmail()).expect(204);
+  const { to, text } = receivedMails.at(-1);
+  await request(server.url)
+    .post('/v1/auth/sessions')
+    .send({ email: to.text, code: text.match(/\d{6}/)[0] })
+    .expect(201);
+});
+
+it.each([
+  ['en', /^Your Sumbi sign-in code: \d{6}$/],
+  ['ko', /^Sumbi 로그인 인증번호: \d{6}$/],
+  ['ja', /^Sumbiのログイン認証コード：\d{6}$/],
+  ['zh', /^Sumbi 登录验证码：\d{6}$/],
+])('writes the mail in %s', async (language, expectedSubject) => {
+  await requestCode(createEmail(), language);
+  expect(receivedMails.at(-1).subject).toMatch(expectedSubject);
+});
+
+it('responds 503 only while the SMTP server is down', async () => {
+  await stopSmtpServer();
+  await requestCode(createEmail()).expect(503);
+  await startSmtpServer();
+  await requestCode(createEmail()).expect(204);
+});
