@@ -10,6 +10,7 @@ import { createLocationStore } from './location-store';
 import { linkProfileSettings } from './profile-settings';
 import { createRecordsStore } from './records-store';
 import { createSettingsStore } from './settings-store';
+import { createSignInStore } from './sign-in-store';
 import { createToastStore } from './toast-store';
 
 /** Creates every store from device storage. Starts nothing: see `startBackgroundTasks`. */
@@ -44,6 +45,7 @@ export function createStores(deviceServices: DeviceServices) {
       storage,
       locationService: deviceServices.location,
     }),
+    signIn: createSignInStore(),
     toast: createToastStore(),
   };
 }

@@ -9,9 +9,10 @@ import {
   useDeviceServices,
   Wordmark,
 } from '../common';
+import type { ScreenProps } from '../navigation';
 import { CREDITS } from './credits';
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { appVersion, openUrl } = useDeviceServices();
@@ -27,6 +28,11 @@ export function AboutScreen() {
           {t('about.version', { version: appVersion })}
         </Text>
       </View>
+      <ListRow
+        icon="shield-lock-outline"
+        title={t('about.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <Section title={t('about.catalogTitle')} style={styles.section}>
         <Text>{t('about.catalogNote')}</Text>
       </Section>

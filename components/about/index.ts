@@ -1,1 +1,2 @@
 export * from './AboutScreen';
+export * from './PrivacyScreen';

@@ -16,8 +16,6 @@ const LABEL_COLORS = {
   tonal: 'accent',
   text: 'accent',
   destructive: 'onPrimary',
-  /** For a full-blue screen. */
-  inverse: 'primary',
 } satisfies Record<string, ColorName>;
 
 interface ButtonProps extends TouchableProps {
@@ -82,5 +80,4 @@ const useStyles = createThemedStyles(colors => ({
   tonal: { backgroundColor: colors.surface },
   text: { paddingHorizontal: 8 },
   destructive: { backgroundColor: SCORE_FILLS.danger },
-  inverse: { backgroundColor: colors.onPrimary },
 }));

@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useStores } from './app-context';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardChangesGuardProps {
@@ -21,11 +22,17 @@ export function DiscardChangesGuard({
 }: DiscardChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const stores = useStores();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+    if (stores.account.getState().account) {
+      Keyboard.dismiss();
+      setBlockedAction(data.action);
+    } else {
+      // The account was deleted on another phone, so nothing can be saved.
+      navigation.dispatch(data.action);
+    }
   });
 
   if (!blockedAction) {

@@ -9,6 +9,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  /** The current value of a setting. */
+  value?: string;
   /** Shown before the chevron of a row that can be pressed. */
   right?: ReactNode;
   /** Makes the row a radio button. */
@@ -22,6 +24,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  value,
   right,
   isSelected,
   isDestructive,
@@ -45,6 +48,16 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
+      {value !== undefined && (
+        <Text
+          color="secondaryText"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
       {right}
     </>
   );
@@ -77,5 +90,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.divider,
   },
+  value: { maxWidth: '46%' },
   text: { flex: 1, paddingVertical: 8 },
 }));

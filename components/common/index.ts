@@ -32,4 +32,6 @@ export * from './Text';
 export * from './TextField';
 export * from './Touchable';
 export * from './use-error-message';
+export * from './use-field-error-message';
+export * from './use-try-save';
 export * from './Wordmark';

@@ -11,9 +11,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createNavigationTheme } from '../../stylesheets/library-themes';
 import { useTheme } from '../../stylesheets/theme';
-import { AboutScreen } from '../about';
+import { AboutScreen, PrivacyScreen } from '../about';
 import { HeaderBar, IconButton } from '../common';
-import { SettingsScreen } from '../settings';
+import {
+  DeleteAccountScreen,
+  DisplayNameScreen,
+  PriorDivesScreen,
+  SettingsScreen,
+} from '../settings';
+import { SessionWatcher, SignInScreen } from '../sign-in';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -43,6 +49,11 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   header: props => <StackHeader {...props} />,
 };
 
+const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'slide_from_bottom',
+};
+
 export function RootNavigator({
   initialState,
 }: {
@@ -70,7 +81,33 @@ export function RootNavigator({
           component={AboutScreen}
           options={{ title: t('about.title') }}
         />
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          options={{ title: t('about.privacy.title') }}
+        />
+        <Stack.Screen
+          name="DisplayName"
+          component={DisplayNameScreen}
+          options={{ title: t('signIn.displayName.label') }}
+        />
+        <Stack.Screen
+          name="PriorDives"
+          component={PriorDivesScreen}
+          options={{ title: t('settings.priorDives.title') }}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={{ title: t('settings.deleteAccount.title') }}
+        />
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
       </Stack.Navigator>
+      <SessionWatcher />
     </NavigationContainer>
   );
 }

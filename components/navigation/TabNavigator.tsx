@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { HeaderBar } from '../common';
-import { SettingsScreen } from '../settings';
+import { ProfileScreen, SettingsButton } from '../profile';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -21,7 +21,11 @@ export function TabNavigator() {
       screenOptions={SCREEN_OPTIONS}
       tabBar={props => <TabBar {...props} />}
     >
-      <Tab.Screen name="Profile" component={SettingsScreen} />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={{ headerRight: () => <SettingsButton /> }}
+      />
     </Tab.Navigator>
   );
 }

@@ -12,8 +12,29 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SpotDetail: { spotId: string };
   Recommendations: undefined;
+  Favorites: undefined;
+  Reviews: { spotId: string };
+  ReviewEditor: { spotId: string };
+  MySpots: undefined;
+  MySpotDetail: { spotId: string };
+  SpeciesDetail: { speciesId: string };
+  Collection: undefined;
+  LogDetail: { logId: string };
+  Stats: undefined;
+  Achievements: undefined;
+  ImportExport: undefined;
+  SignIn: undefined;
+  Sync: undefined;
   Settings: undefined;
+  DisplayName: undefined;
+  PriorDives: undefined;
+  DeleteAccount: undefined;
   About: undefined;
+  Privacy: undefined;
+  /** Without `spotId` it creates a spot. `isSyncError` edits the spot's rejected version. */
+  MySpotEditor: { spotId?: string; isSyncError?: boolean };
+  /** Without `logId` it creates a log, optionally at `spotId`. `isSyncError` edits the log's rejected version. */
+  LogEditor: { logId?: string; spotId?: string; isSyncError?: boolean };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { createThemedStyles } from '../../stylesheets/theme';
-import { ListRow, Text, type IconName } from '../common';
+import { ListRow, type IconName } from '../common';
 
 interface PickerRowProps<Value extends string> {
   icon: IconName;
@@ -32,7 +32,7 @@ export function PickerRow<Value extends string>({
         <ListRow
           icon={icon}
           title={title}
-          right={<Text color="secondaryText">{getLabel(value)}</Text>}
+          value={getLabel(value)}
           onPress={() => setIsWheelVisible(!isWheelVisible)}
         />
       </View>

@@ -1,26 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
 import { hemisphereSchema } from '@sumbi/models/geo';
 import { LANGUAGES } from '@sumbi/models/language';
 import { UNIT_SYSTEMS } from '@sumbi/models/units';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Settings } from '../../stores/settings-store';
+import { PAGE_MARGIN } from '../../stylesheets/theme';
 import { LANGUAGE_NAMES } from '../../translation';
-import { ListRow, ScrollScreen, useAppStore } from '../common';
+import {
+  ListRow,
+  ScrollScreen,
+  Section,
+  useAppStore,
+  useFormatter,
+  useTrySave,
+} from '../common';
+import type { ScreenProps } from '../navigation';
 import { PickerRow } from './PickerRow';
+import { SignOutRow } from './SignOutRow';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { formatNumber } = useFormatter();
+  const trySave = useTrySave();
   const settings = useAppStore('settings', state => state);
+  const account = useAppStore('account', state => state.account);
+  const profile = useAppStore('records', state => state.profile);
+  const saveSettings = (changes: Partial<Settings>) =>
+    trySave(() => settings.updateSettings(changes));
 
   return (
     <ScrollScreen hasMargin={false}>
+      <Section title={t('settings.sections.general')} style={styles.heading} />
       <PickerRow
         icon="translate"
         title={t('settings.language')}
         options={LANGUAGES}
         value={settings.language}
         getLabel={language => LANGUAGE_NAMES[language]}
-        onChange={language => settings.updateSettings({ language })}
+        onChange={language => saveSettings({ language })}
       />
       <PickerRow
         icon="ruler"
@@ -28,7 +45,7 @@ export function SettingsScreen() {
         options={UNIT_SYSTEMS}
         value={settings.units}
         getLabel={units => t(`settings.unitSystems.${units}`)}
-        onChange={units => settings.updateSettings({ units })}
+        onChange={units => saveSettings({ units })}
       />
       <PickerRow
         icon="earth"
@@ -36,13 +53,47 @@ export function SettingsScreen() {
         options={hemisphereSchema.options}
         value={settings.homeHemisphere}
         getLabel={hemisphere => t(`catalog.hemispheres.${hemisphere}`)}
-        onChange={homeHemisphere => settings.updateSettings({ homeHemisphere })}
+        onChange={homeHemisphere => saveSettings({ homeHemisphere })}
       />
       <ListRow
         icon="information-outline"
         title={t('about.title')}
         onPress={() => navigation.navigate('About')}
       />
+
+      {account && profile && (
+        <>
+          <Section title={t('common.tabs.Logbook')} style={styles.heading} />
+          <ListRow
+            icon="counter"
+            title={t('settings.priorDives.title')}
+            value={formatNumber(profile.priorDiveCount)}
+            onPress={() => navigation.navigate('PriorDives')}
+          />
+
+          <Section
+            title={t('settings.sections.account')}
+            style={styles.heading}
+          />
+          <ListRow
+            icon="account-outline"
+            title={t('signIn.displayName.label')}
+            value={profile.displayName ?? undefined}
+            onPress={() => navigation.navigate('DisplayName')}
+          />
+          <SignOutRow email={account.email} />
+          <ListRow
+            icon="delete-outline"
+            title={t('settings.deleteAccount.title')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
+      )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 20, paddingHorizontal: PAGE_MARGIN },
+});

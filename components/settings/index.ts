@@ -1,1 +1,4 @@
+export * from './DeleteAccountScreen';
+export * from './DisplayNameScreen';
+export * from './PriorDivesScreen';
 export * from './SettingsScreen';

@@ -51,10 +51,8 @@ export async function signInBrowser(
   const entries = storage
     .listKeys()
     .map(name => ({ name, value: storage.getString(name)! }));
-  await page
-    .context()
-    .setStorageState({
-      cookies: [],
-      origins: [{ origin: new URL(previewUrl).origin, localStorage: entries }],
-    });
+  await page.context().setStorageState({
+    cookies: [],
+    origins: [{ origin: new URL(previewUrl).origin, localStorage: entries }],
+  });
 }

@@ -1,2 +1,2 @@
 export * from './measures';
-export * from './parse-decimal';
+export * from './parse-number';

@@ -40,4 +40,13 @@ export const common = {
     message: 'Everything you saved is still on this phone.',
     restart: 'Restart Sumbi',
   },
+  fieldErrors: {
+    required: 'This is required.',
+    invalid: 'Check this entry.',
+    invalidCharacter:
+      'This has a character that can’t be saved. Retype it instead of pasting.',
+    notANumber: 'Enter a number, like 18.5.',
+    outOfRange: 'Allowed range: {{range}}',
+    tooLong: 'Use at most {{maxLength, number}} characters.',
+  },
 };

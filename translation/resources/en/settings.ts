@@ -7,4 +7,35 @@ export const settings = {
     imperial: 'Imperial (ft, °F)',
   },
   homeHemisphere: 'Home hemisphere',
+  sections: {
+    general: 'General',
+    account: 'Account',
+  },
+  priorDives: {
+    title: 'Dives before Sumbi',
+    explanation:
+      'Continue the numbering of an earlier logbook. This changes dive numbers only, not statistics or achievements.',
+    label: 'Number of dives',
+    hint: 'Your first log will be #{{number}}.',
+    invalid: 'Enter a whole number from 0 to {{max}}.',
+  },
+  signOut: {
+    title: 'Sign out',
+    confirmTitle: 'Sign out before syncing?',
+    confirmMessage_one:
+      '{{count}} change is only on this phone. Signing out deletes it.',
+    confirmMessage_other:
+      '{{count}} changes are only on this phone. Signing out deletes them.',
+    confirm: 'Delete and sign out',
+  },
+  deleteAccount: {
+    title: 'Delete account',
+    warning: 'This can’t be undone',
+    consequences:
+      'Your dive logs, photos and videos, favorites, My Spots, collection and achievements are deleted from Sumbi right away, and from each of your phones when it next connects.\n\nYour reviews stay, signed “Former diver”.',
+    confirmationWord: 'DELETE',
+    label: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+    deleted: 'Your account has been deleted.',
+  },
 };

@@ -44,4 +44,13 @@ export const common: Translation<typeof english> = {
     message: '保存した内容はこの端末に残っています。',
     restart: 'スンビを再起動',
   },
+  fieldErrors: {
+    required: '必須項目です。',
+    invalid: '入力内容を確認してください。',
+    invalidCharacter:
+      '保存できない文字が含まれています。貼り付けずに入力し直してください。',
+    notANumber: '18.5のように数値で入力してください。',
+    outOfRange: '入力範囲：{{range}}',
+    tooLong: '{{maxLength, number}}文字以内で入力してください。',
+  },
 };

@@ -43,4 +43,13 @@ export const common: Translation<typeof english> = {
     message: '저장한 내용은 이 휴대폰에 그대로 있습니다.',
     restart: '숨비 다시 시작',
   },
+  fieldErrors: {
+    required: '필수 항목입니다.',
+    invalid: '입력한 내용을 확인해 주세요.',
+    invalidCharacter:
+      '저장할 수 없는 문자가 있습니다. 붙여 넣지 말고 직접 입력해 주세요.',
+    notANumber: '18.5처럼 숫자로 입력해 주세요.',
+    outOfRange: '입력 범위: {{range}}',
+    tooLong: '{{maxLength, number}}자 이내로 입력해 주세요.',
+  },
 };

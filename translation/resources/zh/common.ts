@@ -42,4 +42,12 @@ export const common: Translation<typeof english> = {
     message: '你保存的内容仍在这部手机上。',
     restart: '重新启动 Sumbi',
   },
+  fieldErrors: {
+    required: '此项为必填。',
+    invalid: '请检查输入的内容。',
+    invalidCharacter: '含有无法保存的字符，请手动重新输入。',
+    notANumber: '请输入数字，例如 18.5。',
+    outOfRange: '允许范围：{{range}}',
+    tooLong: '最多可输入 {{maxLength, number}} 个字符。',
+  },
 };

@@ -12,3 +12,13 @@ export function parseDecimal(text: string): number | undefined {
     .replace(/[,。]/g, '.');
   return DECIMAL.test(normalizedText) ? Number(normalizedText) : undefined;
 }
+
+const COUNT = /^(\d+|\d{1,3}([,. ]\d{3})+)$/;
+
+/** Parses a non-negative integer, in which a separator can only group thousands. */
+export function parseCount(text: string): number | undefined {
+  const normalizedText = text.normalize('NFKC').trim();
+  return COUNT.test(normalizedText)
+    ? Number(normalizedText.replace(/\D/g, ''))
+    : undefined;
+}

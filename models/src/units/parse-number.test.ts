@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseDecimal } from './parse-decimal';
+import { parseCount, parseDecimal } from './parse-number';
 
 test.each([
   ['18.5', 18.5],
@@ -18,3 +18,14 @@ test.each(['18,5,2', '', '.', '1e3', '0x10', '18 5', 'Infinity'])(
     expect(parseDecimal(text)).toBeUndefined();
   },
 );
+
+test.each(['1200', '1,200', '1.200', '１２００'])(
+  'parses the count "%s" as 1200',
+  text => {
+    expect(parseCount(text)).toBe(1200);
+  },
+);
+
+test.each(['1.5', '-1', ''])('rejects the count "%s"', text => {
+  expect(parseCount(text)).toBeUndefined();
+});

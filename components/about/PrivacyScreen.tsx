@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen, Section, Text } from '../common';
+
+const TOPICS = [
+  'guests',
+  'location',
+  'account',
+  'reviews',
+  'services',
+  'deletion',
+] as const;
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      {TOPICS.map(topic => (
+        <Section key={topic} title={t(`about.privacy.${topic}.title`)}>
+          <Text>{t(`about.privacy.${topic}.text`)}</Text>
+        </Section>
+      ))}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../common';
+
+export function SettingsButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="cog-outline"
+      color="onPrimary"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export * from './DisplayNameForm';
+export * from './SessionWatcher';
+export * from './SignInScreen';
+export * from './use-run-signed-in';

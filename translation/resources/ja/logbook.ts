@@ -1,0 +1,4 @@
+import type { logbook as english } from '../en/logbook';
+import type { Translation } from '../translation';
+
+export const logbook: Translation<typeof english> = {};

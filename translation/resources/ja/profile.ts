@@ -1,0 +1,11 @@
+import type { profile as english } from '../en/profile';
+import type { Translation } from '../translation';
+
+export const profile: Translation<typeof english> = {
+  title: 'わたしのダイビング',
+  guest: {
+    title: 'スンビをあなた専用に',
+    message:
+      'ログインすると、ダイブの記録、お気に入りの保存、生きものやバッジの収集ができます。',
+  },
+};
