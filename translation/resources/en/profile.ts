@@ -4,5 +4,6 @@ export const profile = {
     title: 'Make Sumbi yours',
     message:
       'Sign in to log dives, keep favorites, collect marine life and earn badges.',
+    languageAndUnits: 'Language and units',
   },
 };

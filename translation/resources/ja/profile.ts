@@ -7,5 +7,6 @@ export const profile: Translation<typeof english> = {
     title: 'スンビをあなた専用に',
     message:
       'ログインすると、ダイブの記録、お気に入りの保存、生きものやバッジの収集ができます。',
+    languageAndUnits: '言語と単位',
   },
 };

@@ -7,5 +7,6 @@ export const profile: Translation<typeof english> = {
     title: '나만의 숨비 만들기',
     message:
       '로그인하면 다이빙을 기록하고, 포인트를 즐겨찾고, 생물과 배지를 모을 수 있습니다.',
+    languageAndUnits: '언어와 단위',
   },
 };
