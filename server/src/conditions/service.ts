@@ -9,7 +9,7 @@ import {
   type WeatherSource,
 } from '@sumbi/models/conditions';
 import { ApiError } from '../http/api-error';
-import { predictStationTides } from '../tides/station-tides';
+import { loadTideLibrary, predictStationTides } from '../tides/station-tides';
 import { createBackgroundRefresh } from './background-refresh';
 import {
   createConditionsContext,
@@ -63,7 +63,9 @@ export function createConditionsService(
     const nowMs = clock.now().getTime();
     // A position without waves is not on the sea, even if a station is near.
     const isOnSea = record.series.hours.some(hour => hour.waveHeightM !== null);
-    const stationTides = isOnSea ? predictStationTides(site, nowMs) : null;
+    const stationTides = isOnSea
+      ? await predictStationTides(site, nowMs)
+      : null;
     const tides = stationTides ?? getTideTrend(record.series);
     return buildConditions(site, record, tides, nowMs);
   }
@@ -72,7 +74,12 @@ export function createConditionsService(
     source,
     refreshSite: createOnDemandRefresh(context, fetcher),
     refreshDueSpots: backgroundRefresh.refreshDueSpots,
-    startBackgroundRefresh: backgroundRefresh.startLoop,
+
+    startBackgroundRefresh() {
+      // Loaded now, it does not delay the first request.
+      loadTideLibrary();
+      backgroundRefresh.startLoop();
+    },
 
     async listCacheStates(sites) {
       const keys = sites.map(getCacheKey);

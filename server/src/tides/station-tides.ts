@@ -5,7 +5,6 @@ import {
 } from '@sumbi/models/conditions';
 import type { Position } from '@sumbi/models/geo';
 import { round } from 'es-toolkit';
-import { stationsNear } from 'neaps';
 import { z } from 'zod';
 
 /** A more distant station can lie on another coast, or another sea. */
@@ -14,14 +13,20 @@ const MAX_STATION_DISTANCE_KM = 50;
 // The stations that neaps returns have this property, but their type omits it.
 const attributedStationSchema = z.object({ attribution: z.string() });
 
+/** Loading neaps takes about 0.3 s and 110 MB, which a process that predicts no tide is spared. */
+export function loadTideLibrary() {
+  return import('neaps');
+}
+
 /**
  * Predicts the tides of all forecast days at the nearest harmonic station whose licence
  * allows commercial use. Returns null if none lies within `MAX_STATION_DISTANCE_KM`.
  */
-export function predictStationTides(
+export async function predictStationTides(
   { lat, lon }: Position,
   nowMs: number,
-): TidePrediction | null {
+): Promise<TidePrediction | null> {
+  const { stationsNear } = await loadTideLibrary();
   const [station] = stationsNear({
     lat,
     lon,

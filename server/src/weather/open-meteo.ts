@@ -19,7 +19,7 @@ import {
   type WeatherProvider,
 } from './weather-provider';
 
-const SOURCE: WeatherSource = {
+export const OPEN_METEO_SOURCE: WeatherSource = {
   name: 'Open-Meteo.com',
   url: 'https://open-meteo.com/',
   license: {
@@ -116,7 +116,7 @@ export function createOpenMeteoProvider(
   }
 
   return {
-    source: SOURCE,
+    source: OPEN_METEO_SOURCE,
     async fetchSeries(locations, signal) {
       // For a lake near the coast, the marine endpoint would return the sea's values.
       const seaLocations = locations.filter(
