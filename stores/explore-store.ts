@@ -29,12 +29,8 @@ export interface ExploreState {
   filterBySpecies(speciesId: string): void;
 }
 
-export function selectHasQuery({ query }: ExploreState): boolean {
+function hasQuery({ query }: ExploreState): boolean {
   return query.trim() !== '';
-}
-
-export function selectSort(state: ExploreState): SpotSort {
-  return selectHasQuery(state) ? state.searchSort : state.browseSort;
 }
 
 export function createExploreStore({
@@ -54,11 +50,9 @@ export function createExploreStore({
 
     setView: view => set({ view }),
     setQuery: query =>
-      set(
-        selectHasQuery(get()) ? { query } : { query, searchSort: 'relevance' },
-      ),
+      set(hasQuery(get()) ? { query } : { query, searchSort: 'relevance' }),
     setSort: sort =>
-      set(selectHasQuery(get()) ? { searchSort: sort } : { browseSort: sort }),
+      set(hasQuery(get()) ? { searchSort: sort } : { browseSort: sort }),
     updateFilters: changes =>
       set({ filters: { ...get().filters, ...changes } }),
     clearQueryAndFilters: () => set({ query: '', filters: EMPTY_FILTERS }),

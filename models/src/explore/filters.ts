@@ -1,6 +1,6 @@
 import type { Activity, Difficulty, EntryType, SiteType } from '../catalog';
 import { getDisplayUnit, type UnitSystem } from '../units';
-import { isInSeasonNow, type SpotListing } from './listing';
+import { isInSeason, type SpotListing } from './listing';
 
 /** Inclusive. A null bound is open. */
 export interface ValueRange {
@@ -80,7 +80,7 @@ export function filterListings(
           filters.waterTempRangeC,
           roundingToleranceC,
         )) &&
-      (!filters.isInSeason || isInSeasonNow(listing))
+      (!filters.isInSeason || isInSeason(spot, listing.localMonth))
     );
   });
 }

@@ -1,5 +1,6 @@
 export * from './filters';
 export * from './listing';
+export * from './range-slider';
 export * from './sort';
 export * from './spot-facts';
 export * from './spot-search';

@@ -1,4 +1,4 @@
-import { getBestMonths, type Spot } from '../catalog';
+import { shiftMonthsForLatitude, type Spot } from '../catalog';
 import { getLocalTime, type ConditionsView } from '../conditions';
 import { getDistanceKm, type Position } from '../geo';
 import type { Rating } from '../reviews';
@@ -52,9 +52,10 @@ export function isClosedNow({ spot, localMonth }: SpotListing): boolean {
   return spot.closedMonths.includes(localMonth);
 }
 
-export function isInSeasonNow(listing: SpotListing): boolean {
+export function isInSeason(spot: Spot, month: number): boolean {
+  const [northernMonth] = shiftMonthsForLatitude([month], spot.lat);
   return (
-    getBestMonths(listing.spot).includes(listing.localMonth) &&
-    !isClosedNow(listing)
+    spot.bestMonthsNorth.includes(northernMonth!) &&
+    !spot.closedMonths.includes(month)
   );
 }

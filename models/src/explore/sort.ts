@@ -13,7 +13,7 @@ export type SpotSort = (typeof SPOT_SORTS)[number];
 /** Larger than any score, so that subtracting it moves a spot below all the others. */
 const SCORE_TIER_SIZE = 1000;
 
-/** Returns the sorts for which `listings` and `query` provide values. The first is the default. */
+/** Returns the sorts for which `listings` and `query` provide values. */
 export function listAvailableSorts(
   listings: readonly SpotListing[],
   hasQuery: boolean,

@@ -1,7 +1,7 @@
 import {
   compareDistances,
   compareRatings,
-  isInSeasonNow,
+  isInSeason,
   isWholeYear,
   type SpotListing,
 } from '../explore';
@@ -19,17 +19,18 @@ function compareSeasonalSpots(a: SpotListing, b: SpotListing): number {
   );
 }
 
-/** Returns the spots of `hemisphere` that are in one of their best months, open and not dangerous. */
+/** Returns the spots of `hemisphere` that are at their best in `month`, open and not dangerous. */
 export function recommendForSeason(
   listings: readonly SpotListing[],
   hemisphere: Hemisphere,
+  month: number,
 ): SpotListing[] {
   return listings
     .filter(
       listing =>
         getHemisphere(listing.spot.lat) === hemisphere &&
         listing.conditions?.status !== 'danger' &&
-        isInSeasonNow(listing),
+        isInSeason(listing.spot, month),
     )
     .sort(compareSeasonalSpots);
 }

@@ -1,1 +1,77 @@
-export const explore = {};
+export const explore = {
+  searchPlaceholder: 'Spot, country or species',
+  showList: 'Show list',
+  showMap: 'Show map',
+  spotNoun_one: 'spot',
+  spotNoun_other: 'spots',
+  showSpots_one: 'Show {{count}} spot',
+  showSpots_other: 'Show {{count}} spots',
+  empty: {
+    title: 'No spots match',
+    message: 'Try another spelling or fewer filters.',
+    clear: 'Clear search and filters',
+  },
+  map: {
+    cluster: 'Group of {{spotCount}} spots',
+    closeSpots: 'Spots here',
+    userPosition: 'Your location',
+    listSpots_one: 'List {{count}} spot',
+    listSpots_other: 'List {{count}} spots',
+  },
+  location: {
+    locate: 'Show my location',
+    deniedTitle: 'Location access is off',
+    deniedMessage:
+      'Allow it in Settings to see the spots near you. Your location never leaves this phone.',
+    unavailable:
+      'Your location wasn’t found. Check that location services are on.',
+  },
+  sort: {
+    title: 'Sort by',
+    current: 'Sort: {{sort}}',
+    relevance: 'Best match',
+    distance: 'Nearest first',
+    name: 'Name',
+    score: 'Best score',
+    rating: 'Top rated',
+  },
+  filters: {
+    title: 'Filters',
+    remove: 'Remove filter: {{filter}}',
+    reset: 'Reset',
+    difficulty: 'Difficulty',
+    activity: 'Activity',
+    entry: 'Entry',
+    siteType: 'Site type',
+    season: 'Season',
+    inSeason: 'In season now',
+    depth: 'Maximum depth',
+    temperature: 'Water temperature now',
+    depthChip: 'Depth {{range}}',
+    temperatureChip: 'Water {{range}}',
+  },
+  range: {
+    any: 'Any',
+    atLeast: '{{value}} or more',
+    atMost: '{{value}} or less',
+    min: '{{title}}, from',
+    max: '{{title}}, to',
+  },
+  spot: {
+    closed: 'Closed this month',
+    distance: '{{value}} away',
+    water: 'Water {{value}}',
+    waves: 'Waves {{value}}',
+  },
+  notice: {
+    offline: 'No connection. Scores {{asOf}}.',
+    outdated: 'Scores are out of date: {{asOf}}.',
+    offlineWithoutScores:
+      'No connection. Scores appear when you’re back online.',
+    unavailable: 'Conditions are unavailable right now.',
+  },
+  months: {
+    range: '{{first}}–{{last}}',
+    wholeYear: 'All year',
+  },
+};

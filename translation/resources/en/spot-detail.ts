@@ -1,1 +1,20 @@
-export const spotDetail = {};
+export const spotDetail = {
+  about: 'About this spot',
+  activities: 'Activities',
+  siteTypes: 'Site type',
+  approximate: 'Approximate position',
+  copyCoordinates: 'Copy coordinates',
+  coordinatesCopied: 'Coordinates copied',
+  guideNote: 'Depths and grades are a guide. Check with a local operator.',
+  bestMonths: 'Best months',
+  closedMonths: 'Closed: {{months}}',
+  closedNow: 'This spot is closed for the season ({{months}}).',
+  species: 'Marine life here',
+  location: 'Location',
+  nearbySpots: 'Nearby spots',
+  missing: {
+    title: 'This spot is no longer listed',
+    message: 'Any dives you logged here are still in your logbook.',
+    action: 'Explore other spots',
+  },
+};

@@ -1,0 +1,57 @@
+import type { Position } from '@sumbi/models/geo';
+import {
+  getResultsRegion,
+  getSurroundingRegion,
+  hasPanned,
+  type MapRegion,
+} from '@sumbi/models/map';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useAppStore, type MapViewHandle } from '../common';
+import type { ExploreResults } from './use-explore-results';
+
+/** Decides where the map moves. */
+export function useMapCamera(results: ExploreResults) {
+  const region = useAppStore('explore', state => state.region);
+  const userPosition = useAppStore('location', state => state.position);
+  const [initialRegion] = useState(region);
+  const mapRef = useRef<MapViewHandle>(null);
+  const shownSearchKeyRef = useRef('');
+  // The species filter is a search by another route. The other filters narrow the current view.
+  const searchKey = results.query + (results.filters.speciesId ?? '');
+  const listSpots = () => results.listings.map(({ spot }) => spot);
+
+  function showRegion(newRegion: MapRegion) {
+    mapRef.current?.animateToRegion(newRegion);
+  }
+
+  function showSurroundings(position: Position) {
+    showRegion(getSurroundingRegion(position, listSpots()));
+  }
+
+  /** Does nothing if the search is unchanged, so that new scores do not undo a pan. */
+  function showSearchResults() {
+    const isNewSearch =
+      searchKey !== '' && searchKey !== shownSearchKeyRef.current;
+    shownSearchKeyRef.current = searchKey;
+    const resultsRegion = isNewSearch && getResultsRegion(listSpots());
+    if (resultsRegion) {
+      showRegion(resultsRegion);
+    }
+  }
+
+  const showFirstPosition = useEffectEvent(() => {
+    if (userPosition && searchKey === '' && !hasPanned(initialRegion, region)) {
+      showSurroundings(userPosition);
+    }
+  });
+  const hasPosition = userPosition !== undefined;
+  useEffect(() => showFirstPosition(), [hasPosition]);
+
+  return {
+    mapRef,
+    initialRegion,
+    showRegion,
+    showSurroundings,
+    showSearchResults,
+  };
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Spot } from '@sumbi/models/catalog';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { PAGE_MARGIN, TYPOGRAPHY, useTheme } from '../../stylesheets/theme';
+import { EmptyState, ScrollScreen, useAppStore, useFormatter } from '../common';
+import { ConditionsSection, useSpotConditions } from '../conditions';
+import type { ScreenProps } from '../navigation';
+import { useSpotListings } from '../spots';
+import { AboutSection } from './AboutSection';
+import { BestMonthsSection } from './BestMonthsSection';
+import { LocationSection } from './LocationSection';
+import { NearbySpotsSection } from './NearbySpotsSection';
+import { SpeciesSection } from './SpeciesSection';
+import { SpotHeading } from './SpotHeading';
+
+/** At this scroll offset the name has left the page, and the header shows it. */
+const TITLE_SCROLL_OFFSET = PAGE_MARGIN + TYPOGRAPHY.title.lineHeight;
+
+function SpotDetail({ spot }: { spot: Spot }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { localizeText } = useFormatter();
+  const conditions = useSpotConditions({
+    spotId: spot.id,
+    spotKind: 'catalog',
+  });
+  const listing = useSpotListings(useMemo(() => [spot], [spot]))[0]!;
+
+  const [isNameHidden, setIsNameHidden] = useState(false);
+  const title = isNameHidden ? localizeText(spot.name) : undefined;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <ScrollScreen
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setIsNameHidden(contentOffset.y > TITLE_SCROLL_OFFSET)
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={conditions.isRefreshing}
+          onRefresh={conditions.refresh}
+          tintColor={colors.accent}
+        />
+      }
+    >
+      <SpotHeading listing={listing} />
+      <ConditionsSection conditions={conditions} spot={spot} />
+      <AboutSection spot={spot} />
+      <BestMonthsSection listing={listing} />
+      <SpeciesSection spot={spot} />
+      <LocationSection
+        position={spot}
+        name={localizeText(spot.name)}
+        isApproximate={spot.positionSource === null}
+      />
+      <NearbySpotsSection spot={spot} />
+    </ScrollScreen>
+  );
+}
+
+export function SpotDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SpotDetail'>) {
+  const { t } = useTranslation();
+  const spot = useAppStore('catalog', state =>
+    state.spotsById.get(route.params.spotId),
+  );
+  if (spot) {
+    return <SpotDetail spot={spot} />;
+  }
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="map-marker-off-outline"
+        title={t('spotDetail.missing.title')}
+        message={t('spotDetail.missing.message')}
+        action={{
+          label: t('spotDetail.missing.action'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+        }}
+      />
+    </ScrollScreen>
+  );
+}

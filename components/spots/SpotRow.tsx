@@ -1,0 +1,127 @@
+import { getScoreStatus, type DaySummary } from '@sumbi/models/conditions';
+import { isClosedNow, type SpotListing } from '@sumbi/models/explore';
+import { memo, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
+import { Icon, Text, Touchable, useFormatter, type IconName } from '../common';
+import { ScoreBadge, useConditionsText, WarningIcon } from '../conditions';
+import { SpotFigures } from './SpotFigures';
+
+interface SpotRowProps {
+  listing: SpotListing;
+  /** Shows this day's forecast instead of the current conditions. */
+  day?: DaySummary;
+  /** Says why the spot is in this list. */
+  note?: string;
+  noteIcon?: IconName;
+  onPress(spotId: string): void;
+}
+
+function Remark({ text, children }: PropsWithChildren<{ text: string }>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.remark}>
+      {children}
+      <Text variant="caption" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The closure, the warnings and the age of outdated conditions, where they apply. */
+function StatusRemarks({
+  listing,
+  day,
+}: Pick<SpotRowProps, 'listing' | 'day'>) {
+  const { t } = useTranslation();
+  const { getWarningText, formatAsOf } = useConditionsText();
+  const { conditions } = listing;
+  const warnings = (day ?? conditions)?.warnings ?? [];
+  return (
+    <>
+      {!day && isClosedNow(listing) && (
+        <Remark text={t('explore.spot.closed')}>
+          <Icon name="cancel" size={15} color="error" />
+        </Remark>
+      )}
+      {warnings.length > 0 && (
+        <Remark text={warnings.map(getWarningText).join(' · ')}>
+          <View aria-hidden>
+            <WarningIcon warnings={warnings} size={15} />
+          </View>
+        </Remark>
+      )}
+      {conditions?.status === 'stale' && (
+        <Remark text={formatAsOf(conditions.fetchedAt)}>
+          <Icon name="history" size={15} color="secondaryText" />
+        </Remark>
+      )}
+    </>
+  );
+}
+
+/** A catalogue spot with its score, from edge to edge of the screen. `children` follow its text. */
+export const SpotRow = memo(function SpotRowContent({
+  listing,
+  day,
+  note,
+  noteIcon,
+  onPress,
+  children,
+}: PropsWithChildren<SpotRowProps>) {
+  const { t } = useTranslation();
+  const { localizeText, formatRegion, formatRange } = useFormatter();
+  const styles = useStyles();
+  const { spot, conditions } = listing;
+
+  return (
+    <Touchable onPress={() => onPress(spot.id)} style={styles.row}>
+      <ScoreBadge
+        score={(day ?? conditions)?.score ?? null}
+        status={day ? getScoreStatus(day) : conditions?.status ?? 'unscored'}
+      />
+      <View style={styles.body}>
+        <View style={styles.columns}>
+          <View style={styles.text}>
+            <Text variant="rowTitle" numberOfLines={2} testID="spot-name">
+              {localizeText(spot.name)}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
+              {formatRegion(spot)}
+            </Text>
+            <Text variant="caption">
+              {t(`catalog.difficulties.${spot.difficulty}`)} ·{' '}
+              {formatRange('depth', spot.minDepthM, spot.maxDepthM)}
+            </Text>
+          </View>
+          <SpotFigures listing={listing} day={day} />
+        </View>
+        {note !== undefined && (
+          <Remark text={note}>
+            {noteIcon && <Icon name={noteIcon} size={15} />}
+          </Remark>
+        )}
+        <StatusRemarks listing={listing} day={day} />
+        {children}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 10,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.divider,
+  },
+  body: { flex: 1, gap: 2 },
+  columns: { flexDirection: 'row', gap: 8 },
+  text: { flex: 1 },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+}));
