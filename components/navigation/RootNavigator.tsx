@@ -13,6 +13,7 @@ import { createNavigationTheme } from '../../stylesheets/library-themes';
 import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
 import { HeaderBar, IconButton } from '../common';
+import { RecommendationsScreen } from '../recommendations';
 import {
   DeleteAccountScreen,
   DisplayNameScreen,
@@ -20,6 +21,7 @@ import {
   SettingsScreen,
 } from '../settings';
 import { SessionWatcher, SignInScreen } from '../sign-in';
+import { SpotDetailScreen } from '../spot-detail';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -70,6 +72,12 @@ export function RootNavigator({
           name="Tabs"
           component={TabNavigator}
           options={{ headerShown: false }}
+        />
+        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+        <Stack.Screen
+          name="Recommendations"
+          component={RecommendationsScreen}
+          options={{ title: t('recommendations.title') }}
         />
         <Stack.Screen
           name="Settings"

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { HeaderBar } from '../common';
+import { ExploreScreen } from '../explore';
 import { ProfileScreen, SettingsButton } from '../profile';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -21,6 +22,7 @@ export function TabNavigator() {
       screenOptions={SCREEN_OPTIONS}
       tabBar={props => <TabBar {...props} />}
     >
+      <Tab.Screen name="Explore" component={ExploreScreen} />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
