@@ -12,7 +12,7 @@ startTestServer({
 }).then(server => {
   process.on('message', async ({ id, methodPath, args }) => {
     try {
-      process.send({ id, result: await invoke(server, methodPath, ...args) });
+      process.send({ id, result: await invoke(server, methodPath, args) });
     } catch (error) {
       process.send({ id, errorMessage: error.message });
     }

@@ -7,8 +7,8 @@ import {
 import sharp from 'sharp';
 import type { CatalogSource } from './catalog-source';
 
-// 4.5 times the 160 × 110 viewBox, at the 72 dpi that SVG assumes.
-const RENDER_DENSITY_DPI = 72 * 4.5;
+// Multiples of the 160 × 110 viewBox, at the 72 dpi that SVG assumes. Gray images appear only in cards.
+const RENDER_DENSITIES_DPI = { color: 72 * 4, gray: 72 * 2.25 };
 
 export interface SpeciesImageFile {
   speciesId: string;
@@ -24,9 +24,9 @@ async function renderImage(
     existsSync(output.path) &&
     statSync(output.path).mtimeMs > statSync(svgPath).ctimeMs;
   if (!isUpToDate) {
-    await sharp(svgPath, { density: RENDER_DENSITY_DPI })
+    await sharp(svgPath, { density: RENDER_DENSITIES_DPI[output.variant] })
       .grayscale(output.variant === 'gray')
-      .webp({ quality: 70, alphaQuality: 60, effort: 3 })
+      .webp({ quality: 64, alphaQuality: 30, effort: 4 })
       .toFile(output.path);
   }
 }
