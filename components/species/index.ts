@@ -1,0 +1,4 @@
+export * from './SpeciesImage';
+export * from './SpeciesStrip';
+export * from './use-open-species';
+export * from './use-species-search';
