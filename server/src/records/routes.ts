@@ -10,16 +10,7 @@ const changesQuerySchema = z.object({
 });
 
 export function createRecordsRouter(dependencies: RecordsDependencies): Router {
-  const {
-    createGetHandler,
-    createPostHandler,
-    createMediaPostHandler,
-    createPutHandler,
-    createPatchHandler,
-    createDeleteHandler,
-    createBatchPostHandler,
-    createBatchDeleteHandler,
-  } = createHandlerFactory(dependencies);
+  const factory = createHandlerFactory(dependencies);
   const router = Router();
 
   router.get('/v1/changes', async (request, response) => {
@@ -28,19 +19,22 @@ export function createRecordsRouter(dependencies: RecordsDependencies): Router {
     response.json(await getChangePage(scope, sinceRevision));
   });
 
-  router.get('/v1/profile', createGetHandler('profile'));
-  router.patch('/v1/profile', createPatchHandler('profile'));
+  router.get('/v1/profile', factory.createGetHandler('profile'));
+  router.patch('/v1/profile', factory.createPatchHandler('profile'));
 
   for (const [path, type] of [
     ['/v1/dive-logs', 'diveLog'],
     ['/v1/my-spots', 'mySpot'],
   ] as const) {
-    router.post(path, createPostHandler(type));
-    router.post(`${path}/batch`, createBatchPostHandler(type));
-    router.post(`${path}/batch-deletions`, createBatchDeleteHandler(type));
-    router.get(`${path}/:id`, createGetHandler(type));
-    router.patch(`${path}/:id`, createPatchHandler(type));
-    router.delete(`${path}/:id`, createDeleteHandler(type));
+    router.post(path, factory.createPostHandler(type));
+    router.post(`${path}/batch`, factory.createBatchPostHandler(type));
+    router.post(
+      `${path}/batch-deletions`,
+      factory.createBatchDeleteHandler(type),
+    );
+    router.get(`${path}/:id`, factory.createGetHandler(type));
+    router.patch(`${path}/:id`, factory.createPatchHandler(type));
+    router.delete(`${path}/:id`, factory.createDeleteHandler(type));
   }
 
   for (const [path, type] of [
@@ -48,17 +42,17 @@ export function createRecordsRouter(dependencies: RecordsDependencies): Router {
     ['/v1/collection/:id', 'seenSpecies'],
     ['/v1/spots/:id/review', 'review'],
   ] as const) {
-    router.put(path, createPutHandler(type));
-    router.delete(path, createDeleteHandler(type));
+    router.put(path, factory.createPutHandler(type));
+    router.delete(path, factory.createDeleteHandler(type));
   }
 
   router.put(
     '/v1/achievement-unlocks/:id',
-    createPutHandler('achievementUnlock'),
+    factory.createPutHandler('achievementUnlock'),
   );
 
-  router.post('/v1/media', createMediaPostHandler());
-  router.delete('/v1/media/:id', createDeleteHandler('mediaItem'));
+  router.post('/v1/media', factory.createMediaPostHandler());
+  router.delete('/v1/media/:id', factory.createDeleteHandler('mediaItem'));
 
   return router;
 }
