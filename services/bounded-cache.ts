@@ -1,0 +1,26 @@
+import { without } from 'es-toolkit';
+import type { LocalStorage } from './local-storage';
+
+/** Opens a cache in device storage that keeps the `maxEntryCount` most recently written entries. */
+export function openBoundedCache<Value>(
+  storage: LocalStorage,
+  { keyPrefix, maxEntryCount }: { keyPrefix: string; maxEntryCount: number },
+) {
+  const indexKey = `${keyPrefix}/index`;
+  const getEntryKey = (id: string) => `${keyPrefix}/entries/${id}`;
+  /** Most recently written first. */
+  let ids = storage.readValue<string[]>(indexKey) ?? [];
+
+  return {
+    readEntry: (id: string) => storage.readValue<Value>(getEntryKey(id)),
+
+    writeEntry(id: string, value: Value): void {
+      ids = [id, ...without(ids, id)];
+      for (const evictedId of ids.splice(maxEntryCount)) {
+        storage.removeValue(getEntryKey(evictedId));
+      }
+      storage.writeValue(indexKey, ids);
+      storage.writeValue(getEntryKey(id), value);
+    },
+  };
+}
