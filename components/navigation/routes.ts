@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Position } from '@sumbi/models/geo';
 
 export type TabParamList = {
   Explore: undefined;
@@ -31,8 +32,16 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
   About: undefined;
   Privacy: undefined;
-  /** Without `spotId` it creates a spot. `isSyncError` edits the spot's rejected version. */
-  MySpotEditor: { spotId?: string; isSyncError?: boolean };
+  /** Without `spotId` it creates a spot, optionally from `newSpot`. `isSyncError` edits the spot's rejected version. */
+  MySpotEditor: {
+    spotId?: string;
+    isSyncError?: boolean;
+    newSpot?: { id: string; name: string };
+    /** Set by a picker when it returns to the editor. */
+    selection?: { position: Position } | { countryCode: string | null };
+  };
+  PositionPicker: { position: Position | null };
+  CountryPicker: { countryCode: string | null };
   /** Without `logId` it creates a log, optionally at `spotId`. `isSyncError` edits the log's rejected version. */
   LogEditor: { logId?: string; spotId?: string; isSyncError?: boolean };
 };
