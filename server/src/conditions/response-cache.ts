@@ -19,6 +19,13 @@ export interface ResponseCacheDependencies {
   conditionsService: ConditionsService;
 }
 
+/** The cache states of all visible spots, at one version of the catalogue and the weather cache. */
+interface Snapshot {
+  version: string;
+  entriesBySpotId: Map<string, { spot: Spot; state: CacheState | undefined }>;
+  listResponse?: Promise<PreparedJson>;
+}
+
 /**
  * Memoizes `deriveValue` per spot until its weather, its model score or the current hour
  * changes. A catalogue edit replaces the `Spot` objects, which discards their entries.
@@ -57,27 +64,13 @@ export function createResponseCache({
   conditionsService,
 }: ResponseCacheDependencies) {
   const getSummary = memoizePerSpot(clock, conditionsService.readSummary);
-  const getSpotResponse = memoizePerSpot(clock, async spot =>
+  const prepareDetails = memoizePerSpot(clock, async spot =>
     prepareJson(await conditionsService.readConditions(spot)),
   );
-  let list: { version: string; response: PreparedJson } | undefined;
-  let pendingValidation: Promise<PreparedJson> | undefined;
+  let snapshot: Snapshot | undefined;
+  let pendingValidation: Promise<Snapshot> | undefined;
 
-  async function buildList(spots: Spot[]): Promise<ConditionsList> {
-    const states = await conditionsService.listCacheStates(spots);
-    const items: ConditionsSummary[] = [];
-    // Sequential, so that one series is in memory at a time.
-    for (const [index, spot] of spots.entries()) {
-      const state = states[index];
-      const summary = state?.fetchedAt && (await getSummary(spot, state));
-      if (summary) {
-        items.push(summary);
-      }
-    }
-    return { items, source: conditionsService.source };
-  }
-
-  async function validateList(): Promise<PreparedJson> {
+  async function validateSnapshot(): Promise<Snapshot> {
     const [catalog, cacheVersion] = await Promise.all([
       catalogCache.getCatalog(),
       getCacheVersion(pool),
@@ -85,19 +78,59 @@ export function createResponseCache({
     // The current hour advances and model scores expire without any write.
     const minuteIndex = Math.floor(clock.now().getTime() / MINUTE_MS);
     const version = [catalog.version, cacheVersion, minuteIndex].join();
-    if (list?.version !== version) {
+    if (snapshot?.version !== version) {
       const spots = [...catalog.spotsById.values()];
-      list = { version, response: await prepareJson(await buildList(spots)) };
+      const states = await conditionsService.listCacheStates(spots);
+      const entriesBySpotId = new Map(
+        spots.map((spot, index) => [spot.id, { spot, state: states[index] }]),
+      );
+      snapshot = { version, entriesBySpotId };
     }
-    return list.response;
+    return snapshot;
   }
 
   /** Concurrent callers share one validation. */
-  function getListResponse(): Promise<PreparedJson> {
-    pendingValidation ??= validateList().finally(() => {
+  function getSnapshot(): Promise<Snapshot> {
+    pendingValidation ??= validateSnapshot().finally(() => {
       pendingValidation = undefined;
     });
     return pendingValidation;
+  }
+
+  async function prepareList({ entriesBySpotId }: Snapshot) {
+    const list: ConditionsList = {
+      items: [],
+      source: conditionsService.source,
+    };
+    // Sequential, so that one series is in memory at a time.
+    for (const { spot, state } of entriesBySpotId.values()) {
+      const summary = state?.fetchedAt && (await getSummary(spot, state));
+      if (summary) {
+        list.items.push(summary);
+      }
+    }
+    return prepareJson(list);
+  }
+
+  async function getListResponse(): Promise<PreparedJson> {
+    const current = await getSnapshot();
+    current.listResponse ??= prepareList(current).catch(error => {
+      current.listResponse = undefined;
+      throw error;
+    });
+    return current.listResponse;
+  }
+
+  /** Refreshes a stale spot first. Throws a 404 if the spot is unknown or hidden. */
+  async function getSpotResponse(spotId: string): Promise<PreparedJson> {
+    const entry = (await getSnapshot()).entriesBySpotId.get(spotId);
+    if (entry && isCacheFresh(entry.state, clock.now())) {
+      return prepareDetails(entry.spot, entry.state);
+    }
+    const spot = await catalogCache.getSpot(spotId);
+    await conditionsService.refreshSite(spot);
+    const [state] = await conditionsService.listCacheStates([spot]);
+    return prepareDetails(spot, state);
   }
 
   return { getListResponse, getSpotResponse };

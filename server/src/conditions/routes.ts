@@ -4,12 +4,10 @@ import {
   createResponseCache,
   type ResponseCacheDependencies,
 } from './response-cache';
-import { isCacheFresh } from './service';
 
 export function createConditionsRouter(
   dependencies: ResponseCacheDependencies,
 ): Router {
-  const { clock, catalogCache, conditionsService } = dependencies;
   const { getListResponse, getSpotResponse } =
     createResponseCache(dependencies);
   const router = Router();
@@ -19,13 +17,8 @@ export function createConditionsRouter(
   });
 
   router.get('/v1/spots/:spotId/conditions', async (request, response) => {
-    const spot = await catalogCache.getSpot(request.params.spotId);
-    let [state] = await conditionsService.listCacheStates([spot]);
-    if (!isCacheFresh(state, clock.now())) {
-      await conditionsService.refreshSite(spot);
-      [state] = await conditionsService.listCacheStates([spot]);
-    }
-    sendPreparedJson(request, response, await getSpotResponse(spot, state));
+    const { spotId } = request.params;
+    sendPreparedJson(request, response, await getSpotResponse(spotId));
   });
 
   return router;
