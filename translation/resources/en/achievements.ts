@@ -1,1 +1,44 @@
-export const achievements = {};
+export const achievements = {
+  title: 'Achievements',
+  seeAll: 'All badges',
+  summary: '{{unlockedCount, number}} of {{totalCount, number}} unlocked',
+  unlocked: 'Unlocked',
+  unlockedOn: 'Unlocked on {{date}}',
+  unlockedBadge: '{{title}}, unlocked',
+  lockedBadge: '{{title}}, locked, {{progress}}',
+  tiers: {
+    bronze: 'Bronze',
+    silver: 'Silver',
+    gold: 'Gold',
+    pearl: 'Pearl',
+  },
+  metrics: {
+    dives: 'Dives',
+    countries: 'Countries and regions',
+    species: 'Marine life',
+    maxDepth: 'Depth',
+    bottomTimeMin: 'Bottom time',
+    reviews: 'Reviews',
+    mySpots: 'My Spots',
+  },
+  goals: {
+    dives_one: 'Log your first dive.',
+    dives_other: 'Log {{count, number}} dives.',
+    countries_one: 'Dive in your first country or region.',
+    countries_other: 'Dive in {{count, number}} countries or regions.',
+    species_one: 'Collect your first species.',
+    species_other: 'Collect {{count, number}} species.',
+    reviews_one: 'Review a spot.',
+    reviews_other: 'Review {{count, number}} spots.',
+    mySpots_one: 'Add a spot of your own.',
+    mySpots_other: 'Add {{count, number}} spots of your own.',
+    maxDepth_other:
+      'Log a dive to {{count, number}} {{unit}}, within the limits of your training.',
+    bottomTimeMin_one: 'Spend an hour underwater in all.',
+    bottomTimeMin_other: 'Spend {{count, number}} hours underwater in all.',
+  },
+  toast: {
+    single: 'Achievement unlocked',
+    several: '{{unlockedCount, number}} achievements unlocked',
+  },
+};

@@ -1,1 +1,50 @@
-export const stats = {};
+export const stats = {
+  title: 'Stats',
+  seeAll: 'All stats',
+  allYears: 'All time',
+  allActivities: 'All activities',
+  totals: {
+    dives: 'Dives',
+    bottomTime: 'Bottom time',
+    deepest: 'Deepest',
+    countries: 'Countries & regions',
+    species: 'Species',
+    spots: 'Spots',
+    achievements: 'Badges',
+    days: 'Dive days',
+  },
+  figure: '{{label}}: {{value}}',
+  values: {
+    dives: '{{value, number}}',
+    countries: '{{value, number}}',
+    species: '{{value, number}}',
+    spots: '{{value, number}}',
+    achievements: '{{value, number}}',
+    days: '{{value, number}}',
+  },
+  diveCount_one: '{{count, number}} dive',
+  diveCount_other: '{{count, number}} dives',
+  priorDives_one:
+    'Not counting {{count, number}} dive from before this logbook.',
+  priorDives_other:
+    'Not counting {{count, number}} dives from before this logbook.',
+  byMonth: 'Dives by month',
+  allYearsCombined: 'All years combined',
+  byYear: 'Dives by year',
+  byDepth: 'Dives by max depth',
+  records: {
+    title: 'Personal records',
+    deepest: 'Deepest dive',
+    longest: 'Longest dive',
+    coldest: 'Coldest dive',
+  },
+  averages: {
+    depth: 'Avg max depth',
+    duration: 'Avg dive time',
+  },
+  empty: {
+    title: 'No dives yet',
+    message: 'Your charts and records start with your first dive.',
+    action: 'Log a dive',
+  },
+};

@@ -1,4 +1,100 @@
 import type { encyclopedia as english } from '../en/encyclopedia';
 import type { Translation } from '../translation';
 
-export const encyclopedia: Translation<typeof english> = {};
+export const encyclopedia: Translation<typeof english> = {
+  search: '海の生きものを検索',
+  allCategories: 'すべて',
+  categories: {
+    fish: '魚類',
+    cephalopod: '頭足類',
+    crustacean: '甲殻類',
+    mammal: '哺乳類',
+    reptile: '爬虫類',
+    coral: 'サンゴ',
+    other: 'その他の生きもの',
+  },
+  speciesCount_other: '{{count, number}}種',
+  collectedSpecies: '{{name}}、収集済み',
+  uncollectedSpecies: '{{name}}、未収集',
+  progress: '{{totalCount, number}}種中{{collectedCount, number}}種を収集',
+  progressAfterCount: '/ {{totalCount, number}}種を収集',
+  sort: {
+    title: '並べ替え',
+    spotCount: 'よく見られる順',
+    name: '名前順',
+    size: '大きい順',
+  },
+  noMatches: {
+    title: '見つかりませんでした',
+    message: '短い名前、ほかの言語の名前、学名でお試しください。',
+    otherCategories: 'ほかのカテゴリーに該当する生きものがいます。',
+    searchAll: 'すべてのカテゴリーで検索',
+    showAll: 'すべての生きものを表示',
+  },
+  missing: {
+    title: '生きものが見つかりません',
+    message: 'この生きものは図鑑から削除されました。',
+  },
+  category: '分類',
+  size: '大きさ',
+  maxSize: '最大 {{size}}',
+  range: '分布',
+  rangeSeparator: '、',
+  names: '名前',
+  realms: {
+    arctic: '北極海',
+    temperateNorthernAtlantic: '北大西洋の温帯域',
+    temperateNorthernPacific: '北太平洋の温帯域',
+    tropicalAtlantic: '大西洋の熱帯域',
+    westernIndoPacific: 'インド太平洋西部',
+    centralIndoPacific: 'インド太平洋中部',
+    easternIndoPacific: '中部太平洋の島々',
+    tropicalEasternPacific: '東太平洋の熱帯域',
+    temperateSouthAmerica: '南米の温帯域',
+    temperateSouthernAfrica: 'アフリカ南部',
+    temperateAustralasia: 'オーストララシアの温帯域',
+    southernOcean: '南極海',
+    freshwater: '内陸の水域',
+  },
+  hazards: {
+    venomousSpines:
+      '毒のあるトゲを持ちます。手や足をつく場所に注意してください。',
+    venomousBite:
+      'かまれると毒が危険です。決して触らず、かまれたらすぐに救急を呼んでください。',
+    sting: '触れると刺されます。肌を覆い、触らないでください。',
+    bite: 'かむことがあります。距離を保ち、餌付けや追い込みはしないでください。',
+    sharpSpines: '鋭いトゲでけがをすることがあります。触らないでください。',
+    toxic: '毒があります。決して食べたり触ったりしないでください。',
+    largeAnimal:
+      '大きく力の強い動物です。十分に距離をとり、尾に近づかないでください。',
+  },
+  spots: {
+    title: '出会えるポイント',
+    showOnMap: '地図で見る',
+    sort: {
+      distance: '近い順',
+      score: 'コンディションの良い順',
+    },
+    locate: '近い順にする',
+    empty: 'この生きものが登録されたポイントはまだありません。',
+  },
+  sightings: {
+    title: 'あなたの観察記録',
+    first: '初めて見た日',
+    marked: '「見た」に登録済み',
+    mark: '「見た」に登録',
+    unmark: '登録を解除',
+    showMore: 'ダイビングをもっと見る',
+  },
+  collection: {
+    title: 'コレクション',
+    sightings: '初めての出会い',
+    diveCount_other: '{{count, number}}本',
+    empty: {
+      title: 'コレクションを始めましょう',
+      message:
+        '出会った生きものをログに追加するか、図鑑で「見た」に登録してください。',
+      action: '図鑑を開く',
+    },
+  },
+};
