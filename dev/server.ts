@@ -8,6 +8,7 @@ import { createLogger } from '../server/src/logger';
 import { createSmtpMailer, type Mail } from '../server/src/mail/mailer';
 import { createChatCompletionsScorer } from '../server/src/scoring/chat-completions';
 import { createOpenMeteoProvider } from '../server/src/weather/open-meteo';
+import { createSampleData } from './sample-data';
 import { createMemoryMailer } from './stand-ins/mailer';
 import { sampleScorer } from './stand-ins/scorer';
 import { createSampleWeatherProvider } from './stand-ins/weather-provider';
@@ -70,6 +71,7 @@ export async function startDevServer({
     : memoryMailer;
 
   await createTestLogins(pool);
+  await createSampleData(pool);
   if (!liveWeather) {
     // Sample weather is instant, so the first map already shows every score.
     await conditionsService.refreshDueSpots();

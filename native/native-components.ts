@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { NativeComponents } from '../components/common/native-components';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
 
 export function createNativeComponents(
@@ -7,5 +8,8 @@ export function createNativeComponents(
 ): NativeComponents {
   // Google Maps crashes the app without a key. iOS uses Apple Maps, which needs none.
   const canShowMap = Platform.OS === 'ios' || Boolean(googleMapsApiKey);
-  return { MapView: canShowMap ? NativeMapView : undefined };
+  return {
+    DateTimePicker: NativeDateTimePicker,
+    MapView: canShowMap ? NativeMapView : undefined,
+  };
 }

@@ -1,6 +1,7 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createNavigationState } from '../../dev/navigation-state';
+import { TextDateTimePicker } from '../../dev/stand-ins/TextDateTimePicker';
 import { TestMapView } from './TestMapView';
 
 /**
@@ -11,7 +12,11 @@ export async function renderApp(device, { route, nativeComponents } = {}) {
   await renderAsync(
     <App
       deviceServices={device.services}
-      nativeComponents={{ MapView: TestMapView, ...nativeComponents }}
+      nativeComponents={{
+        MapView: TestMapView,
+        DateTimePicker: TextDateTimePicker,
+        ...nativeComponents,
+      }}
       initialNavigationState={route && createNavigationState(route)}
     />,
   );

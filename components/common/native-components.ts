@@ -2,6 +2,7 @@ import type { Position } from '@sumbi/models/geo';
 import type { MapRegion } from '@sumbi/models/map';
 import type { ComponentType, ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { DateTimePickerProps } from './DateTimeDialog';
 
 export interface MapMarker {
   /** Must change whenever `content` does: the native map keeps a bitmap of it. */
@@ -38,6 +39,5 @@ export interface MapViewProps {
 export interface NativeComponents {
   /** Undefined where no map can be shown: an Android build without a Maps key. */
   MapView: ComponentType<MapViewProps> | undefined;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }
-
-export type { MapRegion };

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Position } from '@sumbi/models/geo';
+import type { DiveGrouping } from '@sumbi/models/logbook';
 
 export type TabParamList = {
   Explore: undefined;
@@ -43,7 +44,17 @@ export type RootStackParamList = {
   PositionPicker: { position: Position | null };
   CountryPicker: { countryCode: string | null };
   /** Without `logId` it creates a log, optionally at `spotId`. `isSyncError` edits the log's rejected version. */
-  LogEditor: { logId?: string; spotId?: string; isSyncError?: boolean };
+  LogEditor: {
+    logId?: string;
+    spotId?: string;
+    isSyncError?: boolean;
+    /** Set by a picker when it returns to the editor. */
+    selection?: { spotId: string } | { speciesIds: string[] };
+  };
+  /** `editorKey` is the route key of the Log Editor that receives the selection. */
+  SpotPicker: { editorKey: string; spotId?: string };
+  SpeciesPicker: { editorKey: string; spotId?: string; speciesIds: string[] };
+  DiveGroup: { grouping: DiveGrouping; value: string | null; query: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

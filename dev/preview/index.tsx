@@ -2,6 +2,7 @@ import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createNavigationState } from '../navigation-state';
+import { TextDateTimePicker } from '../stand-ins/TextDateTimePicker';
 import { createBrowserServices } from './browser-services';
 import { PreviewMapView } from './PreviewMapView';
 
@@ -18,7 +19,10 @@ document.documentElement.lang = deviceServices.locale.language;
 createRoot(document.getElementById('root')!).render(
   <App
     deviceServices={deviceServices}
-    nativeComponents={{ MapView: PreviewMapView }}
+    nativeComponents={{
+      MapView: PreviewMapView,
+      DateTimePicker: TextDateTimePicker,
+    }}
     initialNavigationState={
       route ? createNavigationState(JSON.parse(route)) : undefined
     }

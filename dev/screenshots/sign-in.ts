@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { createApiClient } from '../../services/api-client';
 import { openLocalStorage } from '../../services/local-storage';
 import { createAccountStore } from '../../stores/account-store';
+import { createSampleData } from '../sample-data';
 import type { DevServer } from '../server';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 import { createPlainTokenStorage } from '../stand-ins/token-storage';
@@ -24,6 +25,7 @@ export async function signInBrowser(
     'TRUNCATE accounts, rate_limits, spot_ratings CASCADE',
   );
   await createTestLogins(server.pool);
+  await createSampleData(server.pool);
 
   const { email } = TEST_LOGINS[login];
   const storage = createMemoryStorage();
