@@ -1,0 +1,3 @@
+export * from './entries';
+export * from './position';
+export * from './weather-cell';
