@@ -26,11 +26,14 @@ export type PositionResult =
   /** Permitted, but location services are off or gave no fix before the timeout. */
   | { status: 'unavailable' };
 
+/** `precise` uses GPS alone, without a cached fix. The default, `coarse`, is quicker. */
+export type PositionAccuracy = 'coarse' | 'precise';
+
 export interface LocationService {
   /** Never prompts the user. */
   hasPermission(): Promise<boolean>;
   /** Prompts for the permission if it is undecided. Never rejects. */
-  requestPosition(): Promise<PositionResult>;
+  requestPosition(accuracy?: PositionAccuracy): Promise<PositionResult>;
 }
 
 export interface NetworkState {

@@ -13,6 +13,7 @@ import { createHealthRouter } from './health/routes';
 import { createErrorHandler, rejectUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
 import type { Mailer } from './mail/mailer';
+import { createMySpotsRouter } from './my-spots/routes';
 import { createRecordsRouter } from './records/routes';
 import { createReviewsRouter } from './reviews/routes';
 
@@ -44,6 +45,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createConditionsRouter(context));
   app.use(createAccountsRouter(context));
   app.use(createRecordsRouter(context));
+  app.use(createMySpotsRouter(context));
   app.use(createReviewsRouter(context));
 
   app.use(rejectUnknownRoute);
