@@ -1,6 +1,8 @@
 import { RequestError } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
 import type { Stores } from '.';
+import { prefetchFavoriteConditions } from './favorite-conditions';
+import type { RecordsState } from './records-store';
 
 const CLOCK_INTERVAL_MS = 60_000;
 const CONDITIONS_INTERVAL_MS = 5 * 60_000;
@@ -33,6 +35,23 @@ export function startBackgroundTasks(
     runTask(stores.records.getState().syncRecords());
     runTask(stores.catalog.getState().refreshCatalog());
     runTask(stores.location.getState().refreshPosition());
+    runTask(stores.ratings.getState().refreshRatings());
+    runTask(prefetchFavoriteConditions(stores));
+  }
+
+  function handleRecordsChange(
+    { records, pendingIds }: RecordsState,
+    previous: RecordsState,
+  ): void {
+    if (records.favorite !== previous.records.favorite) {
+      runTask(prefetchFavoriteConditions(stores));
+    }
+    // A review that has synced changes its spot's rating.
+    for (const spotId of previous.pendingIds.review) {
+      if (!pendingIds.review.has(spotId)) {
+        runTask(stores.reviews.getState().refreshReviews(spotId));
+      }
+    }
   }
 
   runTask(stores.account.getState().restoreSession());
@@ -43,6 +62,7 @@ export function startBackgroundTasks(
   ];
   const stopFunctions = [
     () => timers.forEach(clearInterval),
+    stores.records.subscribe(handleRecordsChange),
     stores.records.getState().startSync(),
     deviceServices.subscribeToForeground(refreshStores),
     deviceServices.subscribeToNetwork(network => {

@@ -8,7 +8,9 @@ import { createDeviceStore } from './device-store';
 import { createExploreStore } from './explore-store';
 import { createLocationStore } from './location-store';
 import { linkProfileSettings } from './profile-settings';
+import { createRatingsStore } from './ratings-store';
 import { createRecordsStore } from './records-store';
+import { createReviewsStore } from './reviews-store';
 import { createSettingsStore } from './settings-store';
 import { createSignInStore } from './sign-in-store';
 import { createToastStore } from './toast-store';
@@ -28,10 +30,12 @@ export function createStores(deviceServices: DeviceServices) {
     storage,
     locale: deviceServices.locale,
   });
+  const ratings = createRatingsStore({ storage, apiClient });
   linkProfileSettings(records, settings);
 
   return {
     account,
+    ratings,
     records,
     settings,
     catalog: createCatalogStore({ storage, apiClient }),
@@ -44,6 +48,12 @@ export function createStores(deviceServices: DeviceServices) {
     location: createLocationStore({
       storage,
       locationService: deviceServices.location,
+    }),
+    reviews: createReviewsStore({
+      storage,
+      apiClient,
+      ratingsStore: ratings,
+      reportError: deviceServices.reportError,
     }),
     signIn: createSignInStore(),
     toast: createToastStore(),

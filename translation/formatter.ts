@@ -10,7 +10,7 @@ import {
   type Measure,
   type UnitSystem,
 } from '@sumbi/models/units';
-import { memoize } from 'es-toolkit';
+import { memoize, round } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { COUNTRY_NAMES } from '../services/country-names';
 import type { DeviceLocale } from '../services/device-services';
@@ -130,6 +130,9 @@ export function createFormatter({
     getCountryName,
     localizeText: (text: LocalizedText) => localizeText(text, language),
     formatNumber: (value: number) => numberFormat.format(value),
+
+    /** "4.0". Every supported language uses a decimal point. */
+    formatRating: (ratingAvg: number) => round(ratingAvg, 1).toFixed(1),
 
     /** "3–18 m" */
     formatRange: (

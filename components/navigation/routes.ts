@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Favorites: undefined;
   Reviews: { spotId: string };
   ReviewEditor: { spotId: string };
+  BlockedAuthors: undefined;
   MySpots: undefined;
   MySpotDetail: { spotId: string };
   SpeciesDetail: { speciesId: string };
