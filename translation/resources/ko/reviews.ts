@@ -1,4 +1,82 @@
 import type { reviews as english } from '../en/reviews';
 import type { Translation } from '../translation';
 
-export const reviews: Translation<typeof english> = {};
+export const reviews: Translation<typeof english> = {
+  title: '리뷰',
+  write: '리뷰 쓰기',
+  edit: '내 리뷰 수정',
+  own: '내 리뷰',
+  seeAll: '리뷰 모두 보기',
+  loadMore: '리뷰 더 보기',
+  readMore: '더 보기',
+  count_other: '리뷰 {{count, number}}개',
+  stars_other: '별 {{count}}개',
+  rating_other: '평점 {{average}}, 리뷰 {{count, number}}개',
+  empty: '아직 리뷰가 없습니다. 다녀오셨다면 첫 리뷰를 남겨 주세요.',
+  pending: '이 휴대폰에 저장되었습니다. 동기화되면 공개됩니다.',
+  formerDiver: '탈퇴한 다이버',
+  unnamedDiver: '다이버',
+  loadFailure: {
+    offline: {
+      missing: '연결이 없어 리뷰를 불러올 수 없습니다.',
+      outdated: '연결이 없어 최신 리뷰가 빠져 있을 수 있습니다.',
+    },
+    unavailable: {
+      missing: '지금은 리뷰를 불러올 수 없습니다.',
+      outdated: '지금은 리뷰를 새로 고칠 수 없습니다.',
+    },
+  },
+  editor: {
+    stars: '별점',
+    starsRequired: '별점을 선택해 주세요.',
+    meanings: {
+      none: '별을 눌러 주세요',
+      poor: '아쉬움',
+      fair: '그저 그럼',
+      good: '괜찮음',
+      great: '아주 좋음',
+      outstanding: '최고',
+    },
+    text: '어떠셨나요? (선택)',
+    placeholder: '만난 생물, 시야, 조류, 입수 팁 등',
+    length: '{{length, number}} / {{maxLength, number}}',
+    publicNote: '리뷰는 ‘{{name}}’ 이름으로 모두에게 공개됩니다.',
+    post: '리뷰 등록',
+    delete: '리뷰 삭제',
+    deleteTitle: '리뷰를 삭제할까요?',
+    deleteMessage: '이 포인트에 남긴 별점과 글이 삭제됩니다.',
+  },
+  menu: {
+    open: '{{name}}님의 리뷰 옵션',
+    title: '{{name}}님의 리뷰',
+    report: '리뷰 신고',
+    reportHint: '작성자는 누가 신고했는지 알 수 없습니다.',
+    block: '이 다이버 차단',
+    blockHint: '모든 포인트에서 이 다이버의 리뷰를 숨깁니다.',
+  },
+  report: {
+    title: '신고 사유',
+    reasons: {
+      spam: '스팸 또는 광고',
+      offensive: '욕설 또는 비방',
+      offTopic: '이 포인트와 무관한 내용',
+      other: '기타',
+    },
+    sent: '신고가 접수되었습니다. 감사합니다.',
+    alreadyRemoved: '이미 삭제된 리뷰입니다.',
+  },
+  blocked: {
+    title: '차단한 다이버',
+    done: '{{name}}님을 차단했습니다.',
+    undo: '실행 취소',
+    hiddenCount_other: '차단한 다이버의 리뷰 {{count}}개를 숨겼습니다.',
+    manage: '관리',
+    explanation:
+      '아래 다이버의 리뷰는 표시되지 않습니다. 상대에게는 알리지 않으며, 별점은 평균에 그대로 반영됩니다.',
+    unknownName: '다른 휴대폰에서 차단한 다이버',
+    unblock: '차단 해제',
+    unblockAuthor: '{{name}} 차단 해제',
+    emptyTitle: '차단한 다이버가 없습니다',
+    emptyMessage: '특정 다이버의 리뷰를 숨기려면 리뷰 옆의 메뉴를 열어 주세요.',
+  },
+};

@@ -1,4 +1,82 @@
 import type { reviews as english } from '../en/reviews';
 import type { Translation } from '../translation';
 
-export const reviews: Translation<typeof english> = {};
+export const reviews: Translation<typeof english> = {
+  title: '点评',
+  write: '写点评',
+  edit: '修改点评',
+  own: '我的点评',
+  seeAll: '查看全部点评',
+  loadMore: '加载更多点评',
+  readMore: '展开全文',
+  count_other: '{{count, number}} 条点评',
+  stars_other: '{{count}} 星',
+  rating_other: '{{average}} 星，共 {{count, number}} 条点评',
+  empty: '还没有点评。来过这里？和其他潜水员分享一下吧。',
+  pending: '已保存在这部手机上，同步后公开。',
+  formerDiver: '已注销的潜水员',
+  unnamedDiver: '潜水员',
+  loadFailure: {
+    offline: {
+      missing: '没有网络，联网后才能加载点评。',
+      outdated: '没有网络，点评可能不是最新的。',
+    },
+    unavailable: {
+      missing: '暂时无法加载点评。',
+      outdated: '暂时无法更新点评。',
+    },
+  },
+  editor: {
+    stars: '星级',
+    starsRequired: '请选择 1 到 5 星。',
+    meanings: {
+      none: '点按星星打分',
+      poor: '很失望',
+      fair: '一般',
+      good: '不错',
+      great: '很棒',
+      outstanding: '终生难忘',
+    },
+    text: '体验如何？（选填）',
+    placeholder: '海洋生物、能见度、水流、入水建议……',
+    length: '{{length, number}} / {{maxLength, number}}',
+    publicNote: '点评将以“{{name}}”的名义公开。',
+    post: '发布点评',
+    delete: '删除点评',
+    deleteTitle: '要删除点评吗？',
+    deleteMessage: '你给这个潜点的星级和文字都将被删除。',
+  },
+  menu: {
+    open: '{{name}}的点评的更多选项',
+    title: '{{name}}的点评',
+    report: '举报这条点评',
+    reportHint: '作者不会知道是谁举报的。',
+    block: '屏蔽这位潜水员',
+    blockHint: '所有潜点都不再显示此人的点评。',
+  },
+  report: {
+    title: '举报原因',
+    reasons: {
+      spam: '垃圾信息或广告',
+      offensive: '冒犯或辱骂',
+      offTopic: '与这个潜点无关',
+      other: '其他',
+    },
+    sent: '举报已提交，谢谢。',
+    alreadyRemoved: '这条点评已被删除。',
+  },
+  blocked: {
+    title: '已屏蔽的潜水员',
+    done: '已屏蔽{{name}}。',
+    undo: '撤销',
+    hiddenCount_other: '已隐藏被屏蔽者的 {{count}} 条点评。',
+    manage: '管理',
+    explanation:
+      '你不会看到这些潜水员的点评。对方不会收到通知，其星级仍计入平均分。',
+    unknownName: '在其他手机上屏蔽的潜水员',
+    unblock: '取消屏蔽',
+    unblockAuthor: '取消屏蔽{{name}}',
+    emptyTitle: '没有屏蔽任何人',
+    emptyMessage: '如果不想看到某人的点评，请打开其点评旁的菜单。',
+  },
+};

@@ -1,0 +1,2 @@
+export * from './FavoriteButton';
+export * from './FavoritesScreen';

@@ -1,0 +1,5 @@
+export * from './BlockedAuthorsScreen';
+export * from './RatingLabel';
+export * from './ReviewEditorScreen';
+export * from './ReviewsScreen';
+export * from './ReviewsSection';

@@ -1,0 +1,3 @@
+export * from './FirstSyncPlaceholder';
+export * from './SyncNotice';
+export * from './SyncScreen';
