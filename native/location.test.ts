@@ -91,6 +91,13 @@ test('GPS is used when the network gives no fix', async () => {
   expect(await location.requestPosition()).toEqual(FOUND_RESULT);
 });
 
+test('a precise position is a new GPS fix', async () => {
+  await location.requestPosition('precise');
+  expect(getCurrentPosition.mock.calls.map(call => call[2])).toMatchObject([
+    { enableHighAccuracy: true, maximumAge: 0 },
+  ]);
+});
+
 test('the position is unavailable when no provider gives a fix', async () => {
   getCurrentPosition.mockImplementation((_onSuccess, onError) =>
     onError?.(TIMEOUT_ERROR),

@@ -12,6 +12,7 @@ import {
 } from 'react-native-permissions';
 import type {
   LocationService,
+  PositionAccuracy,
   PositionResult,
 } from '../services/device-services';
 
@@ -37,20 +38,27 @@ function getPosition(options: GeolocationOptions): Promise<Position> {
     Geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
       reject,
-      { ...options, maximumAge: MAX_POSITION_AGE_MS },
+      { maximumAge: MAX_POSITION_AGE_MS, ...options },
     );
   });
 }
 
-async function requestPosition(): Promise<PositionResult> {
+/** Android uses one provider per request. The network gives no fix at sea, and GPS none indoors. */
+function getCoarsePosition(): Promise<Position> {
+  return getPosition(NETWORK_OPTIONS).catch(() => getPosition(GPS_OPTIONS));
+}
+
+async function requestPosition(
+  accuracy: PositionAccuracy = 'coarse',
+): Promise<PositionResult> {
   try {
     if (!isAnyGranted(await requestMultiple(LOCATION_PERMISSIONS))) {
       return { status: 'denied' };
     }
-    // Android uses one provider per request. The network gives no fix at sea, and GPS none indoors.
-    const position = await getPosition(NETWORK_OPTIONS).catch(() =>
-      getPosition(GPS_OPTIONS),
-    );
+    const position =
+      accuracy === 'precise'
+        ? await getPosition({ ...GPS_OPTIONS, maximumAge: 0 })
+        : await getCoarsePosition();
     return { status: 'found', position };
   } catch {
     return { status: 'unavailable' };

@@ -2,6 +2,7 @@ import type { Position } from '@sumbi/models/geo';
 import { createStore } from 'zustand/vanilla';
 import type {
   LocationService,
+  PositionAccuracy,
   PositionResult,
 } from '../services/device-services';
 import type { LocalStorage } from '../services/local-storage';
@@ -13,7 +14,7 @@ export interface LocationState {
   position: Position | undefined;
   isLocating: boolean;
   /** For an explicit action of the user. Prompts for the permission if the system allows it. */
-  requestPosition(): Promise<PositionResult>;
+  requestPosition(accuracy?: PositionAccuracy): Promise<PositionResult>;
   /** For a screen that benefits from the position. Prompts at most once per installation. */
   requestPositionOnce(): Promise<void>;
   /** Updates the position if the permission is granted, and clears it otherwise. Never prompts. */
@@ -31,10 +32,10 @@ export function createLocationStore({
     position: undefined,
     isLocating: false,
 
-    async requestPosition() {
+    async requestPosition(accuracy) {
       storage.writeValue(HAS_REQUESTED_KEY, true);
       set({ isLocating: true });
-      const result = await locationService.requestPosition();
+      const result = await locationService.requestPosition(accuracy);
       set({
         isLocating: false,
         position: result.status === 'found' ? result.position : get().position,
