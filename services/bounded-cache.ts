@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { partition, without } from 'es-toolkit';
 import type { LocalStorage } from './local-storage';
 
 /** Opens a cache in device storage that keeps the `maxEntryCount` most recently written entries. */
@@ -21,6 +21,15 @@ export function openBoundedCache<Value>(
       }
       storage.writeValue(indexKey, ids);
       storage.writeValue(getEntryKey(id), value);
+    },
+
+    removeEntries(isObsolete: (id: string) => boolean): void {
+      const [obsoleteIds, retainedIds] = partition(ids, isObsolete);
+      if (obsoleteIds.length > 0) {
+        obsoleteIds.forEach(id => storage.removeValue(getEntryKey(id)));
+        ids = retainedIds;
+        storage.writeValue(indexKey, ids);
+      }
     },
   };
 }
