@@ -1,0 +1,2 @@
+export * from './display-progress';
+export * from './progress';

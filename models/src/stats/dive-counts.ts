@@ -1,0 +1,60 @@
+import { countBy, range } from 'es-toolkit';
+import { getYear, getYearMonth, type NumberedDive } from '../logbook';
+
+const MONTHS_PER_YEAR = 12;
+
+/** Returns the month, 1 to 12, of a string that starts with YYYY-MM. */
+function getMonth(dateTime: string): number {
+  return Number(dateTime.slice(5, 7));
+}
+
+function addMonths(yearMonth: string, monthCount: number): string {
+  const date = new Date(`${yearMonth}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getYearMonth(date.toISOString());
+}
+
+/** Counts January to December, each summed over all years of `dives`. */
+export function countDivesByCalendarMonth(dives: readonly NumberedDive[]) {
+  const counts = countBy(dives, ({ log }) => getMonth(log.dateTime));
+  return range(1, MONTHS_PER_YEAR + 1).map(month => ({
+    month,
+    diveCount: counts[month] ?? 0,
+  }));
+}
+
+/**
+ * Counts the 12 months up to `currentYearMonth`, or up to the newest dive if that is
+ * outside them. `dives` must be ordered from oldest to newest, and not empty.
+ */
+export function countDivesByRecentMonth(
+  dives: readonly NumberedDive[],
+  currentYearMonth: string,
+) {
+  const listMonthsUpTo = (lastYearMonth: string) =>
+    range(1 - MONTHS_PER_YEAR, 1).map(offset =>
+      addMonths(lastYearMonth, offset),
+    );
+  const newestYearMonth = getYearMonth(dives.at(-1)!.log.dateTime);
+  const recentMonths = listMonthsUpTo(currentYearMonth);
+  const yearMonths = recentMonths.includes(newestYearMonth)
+    ? recentMonths
+    : listMonthsUpTo(newestYearMonth);
+
+  const counts = countBy(dives, ({ log }) => getYearMonth(log.dateTime));
+  return yearMonths.map(yearMonth => ({
+    yearMonth,
+    month: getMonth(yearMonth),
+    diveCount: counts[yearMonth] ?? 0,
+  }));
+}
+
+/** Counts every year from the oldest dive to the newest, including those without dives. */
+export function countDivesByYear(dives: readonly NumberedDive[]) {
+  const counts = countBy(dives, ({ log }) => getYear(log.dateTime));
+  const years = Object.keys(counts).map(Number);
+  return range(Math.min(...years), Math.max(...years) + 1).map(year => ({
+    year: String(year),
+    diveCount: counts[year] ?? 0,
+  }));
+}

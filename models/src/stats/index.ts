@@ -1,0 +1,3 @@
+export * from './depth-distribution';
+export * from './dive-counts';
+export * from './dive-stats';
