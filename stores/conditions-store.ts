@@ -45,7 +45,7 @@ export interface ConditionsState {
   prefetchDetails(spots: SpotReference[]): Promise<void>;
 }
 
-function getFailureStatus(error: unknown): RefreshStatus {
+export function getFailureStatus(error: unknown): RefreshStatus {
   if (!(error instanceof RequestError)) {
     throw error;
   }

@@ -5,11 +5,12 @@ import {
 } from '@sumbi/models/conditions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Card, Text } from '../common';
 import { CurrentMeasurements } from './CurrentMeasurements';
 import { ExplanationSheet } from './ExplanationSheet';
+import { HazardLine } from './HazardLine';
 import { ScoreSummary } from './ScoreSummary';
 import { SourceCredit } from './SourceCredit';
 import { WarningList } from './WarningList';
@@ -26,7 +27,6 @@ export function ConditionsPanel({
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDangerous = view.status === 'danger';
-  const hazards = spot.hazards.map(hazard => t(`catalog.hazards.${hazard}`));
 
   return (
     <Card>
@@ -46,17 +46,14 @@ export function ConditionsPanel({
           isRoughForSnorkeling(view)
         }
       />
-      <View>
+      <View style={styles.notes}>
+        <HazardLine hazards={spot.hazards} />
         {view.score !== null && (
           <Text variant="small" color="secondaryText">
             {t('conditions.scope')}
           </Text>
         )}
-        {hazards.length > 0 && (
-          <Text variant="small" weight="medium">
-            {t('conditions.hazards', { hazards: hazards.join(' · ') })}
-          </Text>
-        )}
+
         <SourceCredit />
       </View>
       <ExplanationSheet
@@ -67,3 +64,5 @@ export function ConditionsPanel({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ notes: { gap: 2 } });

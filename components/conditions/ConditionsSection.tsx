@@ -7,6 +7,7 @@ import { ConditionsPanel, type PanelSpot } from './ConditionsPanel';
 import { ConditionsSkeleton } from './ConditionsSkeleton';
 import { DayDetail } from './DayDetail';
 import { ForecastStrip } from './ForecastStrip';
+import { HazardLine } from './HazardLine';
 import type { SpotConditions } from './use-spot-conditions';
 
 const FAILURE_ICONS = {
@@ -82,21 +83,24 @@ export function ConditionsSection({
     return <ConditionsSkeleton />;
   }
   return (
-    <Card style={styles.unavailable}>
-      <Icon name={FAILURE_ICONS[status]} size={32} />
-      <Text variant="figure" align="center" role="heading">
-        {t('conditions.unavailable')}
-      </Text>
-      <Text variant="label" color="secondaryText" align="center">
-        {t(`conditions.emptyMessages.${status}`)}
-      </Text>
-      <Button
-        variant="text"
-        label={t('common.retry')}
-        isBusy={isRefreshing}
-        onPress={refresh}
-      />
-    </Card>
+    <View style={styles.section}>
+      <Card style={styles.unavailable}>
+        <Icon name={FAILURE_ICONS[status]} size={32} />
+        <Text variant="figure" align="center" role="heading">
+          {t('conditions.unavailable')}
+        </Text>
+        <Text variant="label" color="secondaryText" align="center">
+          {t(`conditions.emptyMessages.${status}`)}
+        </Text>
+        <Button
+          variant="text"
+          label={t('common.retry')}
+          isBusy={isRefreshing}
+          onPress={refresh}
+        />
+      </Card>
+      <HazardLine hazards={spot.hazards} />
+    </View>
   );
 }
 

@@ -19,7 +19,7 @@ export function DayDetail({
   const { t } = useTranslation();
   const { formatWallClock } = useFormatter();
   const { formatAsOf, formatBestWindow } = useConditionsText();
-  const { fetchedAt, detailsFetchedAt } = view;
+  const { status, fetchedAt, detailsFetchedAt } = view;
 
   return (
     <View style={styles.detail}>
@@ -50,7 +50,8 @@ export function DayDetail({
           <Text variant="small" color="secondaryText">
             {compact([
               t('conditions.forecast.localTime'),
-              detailsFetchedAt < fetchedAt && formatAsOf(detailsFetchedAt),
+              (status === 'stale' || detailsFetchedAt < fetchedAt) &&
+                formatAsOf(detailsFetchedAt),
             ]).join(' · ')}
           </Text>
         </View>

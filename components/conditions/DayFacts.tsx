@@ -23,7 +23,7 @@ function Fact({ label, value }: { label: string; value: string | false }) {
 
 export function DayFacts({ day }: { day: DayForecast }) {
   const { t } = useTranslation();
-  const { formatMeasure, formatRange } = useFormatter();
+  const { formatMeasure } = useFormatter();
   const text = useConditionsText();
   const styles = useStyles();
   const { waterTempC, airTempMinC, airTempMaxC, waveHeightMaxM } = day;
@@ -40,7 +40,7 @@ export function DayFacts({ day }: { day: DayForecast }) {
         value={
           airTempMinC !== null &&
           airTempMaxC !== null &&
-          formatRange('temperature', airTempMinC, airTempMaxC, 0)
+          [airTempMinC, airTempMaxC].map(text.formatTemperature).join(' / ')
         }
       />
       <Fact

@@ -42,19 +42,23 @@ function DayTab({ day, isToday, isSelected, onPress }: DayTabProps) {
       <Text variant="caption" weight={isSelected ? 'medium' : 'regular'}>
         {isToday ? t('common.today') : formatWallClock(day.date, 'weekday')}
       </Text>
-      {day.score === null && day.weather ? (
-        <Icon name={getWeatherIcon(day.weather)} size={28} />
-      ) : (
-        <ScoreTile period={day} style={styles.tile} />
-      )}
-      <View style={styles.firstValue}>
-        <WarningIcon warnings={day.warnings} size={11} />
-        <Text variant="small">
-          {day.waveHeightMaxM === null
-            ? text.formatTemperature(day.airTempMaxC)
-            : text.formatHeight(day.waveHeightMaxM)}
-        </Text>
+      <View style={styles.symbol}>
+        {day.score === null && day.weather ? (
+          <Icon name={getWeatherIcon(day.weather)} size={28} />
+        ) : (
+          <ScoreTile period={day} style={styles.tile} />
+        )}
+        {day.warnings.length > 0 && (
+          <View style={styles.warningBadge}>
+            <WarningIcon warnings={day.warnings} size={13} />
+          </View>
+        )}
       </View>
+      <Text variant="small">
+        {day.waveHeightMaxM === null
+          ? text.formatTemperature(day.airTempMaxC)
+          : text.formatHeight(day.waveHeightMaxM)}
+      </Text>
       <Text variant="small" color="secondaryText">
         {text.formatSpeed(day.windSpeedMaxMs)}
       </Text>
@@ -106,7 +110,7 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: 46,
     maxWidth: 88,
     alignItems: 'center',
-    gap: 3,
+    gap: 2,
     paddingHorizontal: 1,
     paddingVertical: 5,
     borderWidth: 1,
@@ -115,5 +119,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   selectedDay: { borderColor: colors.accent, backgroundColor: colors.surface },
   tile: { minWidth: 38, minHeight: 28, paddingHorizontal: 3 },
-  firstValue: { flexDirection: 'row', alignItems: 'center' },
+  symbol: { minWidth: 38, marginVertical: 3, alignItems: 'center' },
+  warningBadge: {
+    position: 'absolute',
+    right: -5,
+    top: -5,
+    padding: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.background,
+  },
 }));

@@ -33,6 +33,7 @@ export function ScoreRing({
   status: ScoreStatus;
 }) {
   const { colors } = useTheme();
+  const color = SCORE_TEXT_COLORS[status];
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(score / 100, { duration: 500 }));
@@ -48,12 +49,13 @@ export function ScoreRing({
           <Circle
             {...CIRCLE}
             fill={colors.background}
-            stroke={colors.divider}
+            stroke={colors[color]}
+            strokeOpacity={0.22}
           />
           <AnimatedCircle
             {...CIRCLE}
             fill="none"
-            stroke={colors[SCORE_TEXT_COLORS[status]]}
+            stroke={colors[color]}
             strokeLinecap="round"
             strokeDasharray={CIRCUMFERENCE}
             animatedProps={arcProps}
@@ -62,7 +64,7 @@ export function ScoreRing({
       </View>
       <Text
         variant="title"
-        color={status === 'stale' ? 'secondaryText' : 'text'}
+        color={status === 'stale' || status === 'danger' ? color : 'text'}
         maxFontSizeMultiplier={1.3}
       >
         {score}

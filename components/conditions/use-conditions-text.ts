@@ -8,18 +8,19 @@ import {
 } from '@sumbi/models/conditions';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../common';
+import { useAppStore, useFormatter } from '../common';
 
 export const MISSING_VALUE = '–';
 
-function isToday(time: string): boolean {
-  return new Date(time).toDateString() === new Date().toDateString();
+function getDeviceDate(instant: string | number): string {
+  return new Date(instant).toDateString();
 }
 
 /** The words and numbers of conditions, in the user's language and units. */
 export function useConditionsText() {
   const { t } = useTranslation();
   const { formatInstant, formatMeasure } = useFormatter();
+  const today = useAppStore('device', state => getDeviceDate(state.nowMs));
 
   return useMemo(() => {
     const formatMinuteOfDay = (minuteOfDay: number) =>
@@ -49,7 +50,7 @@ export function useConditionsText() {
         t('conditions.asOf', {
           time: formatInstant(
             fetchedAt,
-            isToday(fetchedAt) ? 'time' : 'monthDayTime',
+            getDeviceDate(fetchedAt) === today ? 'time' : 'monthDayTime',
           ),
         }),
 
@@ -66,5 +67,5 @@ export function useConditionsText() {
       formatSpeed: (speedMs: number | null) =>
         speedMs === null ? MISSING_VALUE : formatMeasure('windSpeed', speedMs),
     };
-  }, [t, formatInstant, formatMeasure]);
+  }, [t, formatInstant, formatMeasure, today]);
 }

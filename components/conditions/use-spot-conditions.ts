@@ -1,15 +1,15 @@
 import {
   getDetailedView,
-  HOUR_MS,
   isNewerSummary,
   type DetailedView,
 } from '@sumbi/models/conditions';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type {
   RefreshStatus,
   SpotReference,
 } from '../../stores/conditions-store';
-import { useAppStore, useDeviceServices } from '../common';
+import { useAppStore } from '../common';
+import { useConditionsRefresh } from './use-conditions-refresh';
 
 export interface SpotConditions {
   /** Null if the phone has no conditions for today or later. */
@@ -26,11 +26,6 @@ export function useSpotConditions({
   spotId,
   spotKind,
 }: SpotReference): SpotConditions {
-  const { subscribeToForeground, reportError } = useDeviceServices();
-  const isOnline = useAppStore('device', state => state.isOnline);
-  const hourIndex = useAppStore('device', state =>
-    Math.floor(state.nowMs / HOUR_MS),
-  );
   const summary = useAppStore('conditions', state =>
     state.viewsBySpotId.get(spotId),
   );
@@ -41,45 +36,25 @@ export function useSpotConditions({
     'conditions',
     state => state.refreshDetails,
   );
-  const [status, setStatus] = useState<RefreshStatus>('loading');
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const loadDetails = useCallback(async () => {
-    try {
-      setStatus(await refreshDetails({ spotId, spotKind }));
-    } catch (error) {
-      reportError(error);
-      setStatus('unavailable');
-    }
-  }, [refreshDetails, reportError, spotId, spotKind]);
-
-  useEffect(() => {
-    loadDetails();
-  }, [loadDetails, isOnline, hourIndex]);
-
-  useEffect(
-    () => subscribeToForeground(loadDetails),
-    [subscribeToForeground, loadDetails],
+  const { refreshInBackground, ...refreshState } = useConditionsRefresh(
+    useCallback(
+      () => refreshDetails({ spotId, spotKind }),
+      [refreshDetails, spotId, spotKind],
+    ),
   );
 
   const areDetailsOutdated =
     summary && details && isNewerSummary(summary, details);
   useEffect(() => {
     if (areDetailsOutdated) {
-      loadDetails();
+      refreshInBackground();
     }
-  }, [areDetailsOutdated, loadDetails]);
+  }, [areDetailsOutdated, refreshInBackground]);
 
   const view = useMemo(
     () => (summary ? getDetailedView(summary, details) : null),
     [summary, details],
   );
 
-  async function refresh() {
-    setIsRefreshing(true);
-    await loadDetails();
-    setIsRefreshing(false);
-  }
-
-  return { view, status, isRefreshing, refresh };
+  return { view, ...refreshState };
 }

@@ -1,21 +1,25 @@
 import { maxBy } from 'es-toolkit';
 import type { HourForecast, TimeWindow } from './conditions';
 import { MINUTES_PER_DAY } from './local-time';
+import { SCORE_BAND_RANGES } from './score';
 
 const SCORE_TOLERANCE = 4;
 
 type RatedHour = Pick<HourForecast, 'minuteOfDay' | 'score' | 'warnings'>;
 
 /**
- * Returns the longest run of consecutive `hours` that have no danger and score within
- * `SCORE_TOLERANCE` of the best such hour. The earliest run wins a tie.
+ * Returns the longest run of consecutive `hours` that are neither dangerous nor poor and
+ * score within `SCORE_TOLERANCE` of the best such hour. The earliest run wins a tie.
  */
 export function findBestWindow(hours: RatedHour[]): TimeWindow | null {
   const safeHours = hours.flatMap(({ minuteOfDay, score, warnings }) =>
     score !== null && warnings.length === 0 ? [{ minuteOfDay, score }] : [],
   );
-  const minScore =
-    Math.max(...safeHours.map(hour => hour.score)) - SCORE_TOLERANCE;
+  const topScore = Math.max(...safeHours.map(hour => hour.score));
+  const minScore = Math.max(
+    topScore - SCORE_TOLERANCE,
+    SCORE_BAND_RANGES.fair.min,
+  );
   const bestHours = safeHours.filter(hour => hour.score >= minScore);
 
   const runs: TimeWindow[] = [];

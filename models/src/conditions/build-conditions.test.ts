@@ -239,6 +239,12 @@ describe('the best window', () => {
     ).toBeNull();
   });
 
+  it('is absent if every hour is poor', () => {
+    const poorValues = { waveHeightM: 2.4, windSpeedMs: 13 };
+
+    expect(getSaturday({ '2026-03-07': poorValues }).bestWindow).toBeNull();
+  });
+
   it('ends at sunset', () => {
     expect(getSaturdayWithSun(6, 17.5).bestWindow?.endMinute).toBe(17.5 * 60);
   });

@@ -3,7 +3,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   type ConditionsList,
-  type ConditionsSummary,
 } from '@sumbi/models/conditions';
 import type { Pool } from 'pg';
 import type { CatalogCache } from '../catalog/catalog-cache';

@@ -1,0 +1,159 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/conditions';
+import axios from 'axios';
+import { noop, range } from 'es-toolkit';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { startFakeServer } from '../__tests__/support/fake-server';
+import {
+  createConditions,
+  createSeries,
+  NOW_MS,
+} from '../__tests__/support/weather-fixtures';
+import { createMemoryStorage } from '../dev/stand-ins/memory-storage';
+import { createApiClient } from '../services/api-client';
+import { openLocalStorage } from '../services/local-storage';
+import { createConditionsStore } from './conditions-store';
+
+const REEF = { spotId: 'reef', spotKind: 'catalog' };
+const OLDER_SCORING_100 = createConditions({ fetchedAtMs: NOW_MS - MINUTE_MS });
+const NEWER_SCORING_75 = createConditions({
+  series: createSeries({ 2026: { waveHeightM: 1.5 } }),
+});
+
+beforeEach(() => {
+  vi.setSystemTime(NOW_MS);
+});
+
+/** The server lists `listed` and returns `opened` for any spot. */
+async function setUpStore({
+  listed = OLDER_SCORING_100,
+  opened = NEWER_SCORING_75,
+} = {}) {
+  const server = await startFakeServer((response, { url }) => {
+    const spotId = url.pathname.split('/')[3];
+    const body = spotId
+      ? { ...opened, spotId }
+      : { items: [listed], source: listed.source };
+    response.end(JSON.stringify(body));
+  });
+  onTestFinished(server.close);
+  const storage = openLocalStorage(createMemoryStorage());
+  const apiClient = createApiClient(
+    axios.create({ baseURL: server.url, proxy: false }),
+  );
+  const createStore = () =>
+    createConditionsStore({ apiClient, localStorage: storage });
+  return { server, storage, createStore, getState: createStore().getState };
+}
+
+test('an older summary does not replace the values of an opened spot', async () => {
+  const { getState } = await setUpStore();
+  await getState().refreshDetails(REEF);
+
+  await getState().refreshSummaries();
+
+  expect(getState().viewsBySpotId.get('reef').score).toBe(75);
+});
+
+test('a newer summary replaces the values of an opened spot', async () => {
+  const { getState } = await setUpStore({
+    listed: NEWER_SCORING_75,
+    opened: OLDER_SCORING_100,
+  });
+  await getState().refreshDetails(REEF);
+
+  await getState().refreshSummaries();
+
+  expect(getState().viewsBySpotId.get('reef').score).toBe(75);
+});
+
+test('summaries survive a restart', async () => {
+  const { getState, createStore } = await setUpStore();
+
+  await getState().refreshSummaries();
+
+  expect(createStore().getState().viewsBySpotId.get('reef').score).toBe(100);
+});
+
+test('an old score turns stale before the server answers', async () => {
+  const { server, getState } = await setUpStore();
+  await getState().refreshSummaries();
+  vi.setSystemTime(NOW_MS + 3 * HOUR_MS);
+  server.setHandler(noop);
+
+  getState().refreshSummaries();
+
+  expect(getState().viewsBySpotId.get('reef').status).toBe('stale');
+});
+
+test.each([
+  ['offline', response => response.destroy()],
+  ['unavailable', response => response.end('<html>Log in to Wi-Fi</html>')],
+])(
+  'a refresh that ends as %s keeps the summaries',
+  async (expectedStatus, handler) => {
+    const { server, getState } = await setUpStore();
+    await getState().refreshSummaries();
+    server.setHandler(handler);
+
+    await getState().refreshSummaries();
+
+    expect(getState().summariesStatus).toBe(expectedStatus);
+    expect(getState().viewsBySpotId.size).toBe(1);
+  },
+);
+
+test('a My Spot is requested under its own path', async () => {
+  const { server, getState } = await setUpStore();
+
+  await getState().refreshDetails({ spotId: 'jetty', spotKind: 'mine' });
+
+  expect(server.requests[0].url.pathname).toBe('/v1/my-spots/jetty/conditions');
+});
+
+test('concurrent refreshes of one spot share a request', async () => {
+  const { server, getState } = await setUpStore();
+
+  await Promise.all([
+    getState().refreshDetails(REEF),
+    getState().refreshDetails(REEF),
+  ]);
+
+  expect(server.requests).toHaveLength(1);
+});
+
+test('only the details of the last 60 spots are stored', async () => {
+  const { storage, getState } = await setUpStore();
+
+  for (const index of range(61)) {
+    await getState().refreshDetails({ ...REEF, spotId: `spot-${index}` });
+  }
+
+  const keys = storage.listKeys('conditions/details/');
+  expect(keys).toHaveLength(60);
+  expect(keys).not.toContain('conditions/details/spot-0');
+});
+
+test.each([
+  [MINUTE_MS, 1],
+  [DAY_MS, 2],
+])(
+  'a prefetch repeated after %d ms makes %d requests in total',
+  async (elapsedMs, expectedCount) => {
+    const { server, getState } = await setUpStore();
+    await getState().prefetchDetails([REEF]);
+    vi.setSystemTime(NOW_MS + elapsedMs);
+
+    await getState().prefetchDetails([REEF]);
+
+    expect(server.requests).toHaveLength(expectedCount);
+  },
+);
+
+test('a prefetch stops at a network error', async () => {
+  const { server, getState } = await setUpStore();
+  server.setHandler(response => response.destroy());
+
+  await getState().prefetchDetails([REEF, { ...REEF, spotId: 'wall' }]);
+
+  expect(server.requests).toHaveLength(1);
+});
