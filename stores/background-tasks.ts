@@ -64,6 +64,7 @@ export function startBackgroundTasks(
     () => timers.forEach(clearInterval),
     stores.records.subscribe(handleRecordsChange),
     stores.records.getState().startSync(),
+    stores.achievements.getState().startUnlocking(),
     deviceServices.subscribeToForeground(refreshStores),
     deviceServices.subscribeToNetwork(network => {
       const hasReconnected =

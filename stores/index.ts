@@ -2,6 +2,7 @@ import { createApiClient } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
 import { openLocalStorage } from '../services/local-storage';
 import { createAccountStore } from './account-store';
+import { createAchievementsStore } from './achievements-store';
 import { createCatalogStore } from './catalog-store';
 import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
@@ -30,15 +31,21 @@ export function createStores(deviceServices: DeviceServices) {
     storage,
     locale: deviceServices.locale,
   });
+  const catalog = createCatalogStore({ storage, apiClient });
   const ratings = createRatingsStore({ storage, apiClient });
   linkProfileSettings(records, settings);
 
   return {
     account,
+    catalog,
     ratings,
     records,
     settings,
-    catalog: createCatalogStore({ storage, apiClient }),
+    achievements: createAchievementsStore({
+      recordsStore: records,
+      catalogStore: catalog,
+      deviceServices,
+    }),
     conditions: createConditionsStore({ localStorage: storage, apiClient }),
     device: createDeviceStore(),
     explore: createExploreStore({

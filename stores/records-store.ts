@@ -1,5 +1,5 @@
 import type { Profile } from '@sumbi/models/accounts';
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api-client';
 import type { DeviceServices, Unsubscribe } from '../services/device-services';
@@ -20,7 +20,7 @@ import type { AccountStore } from './account-store';
 export interface RecordsState extends ReplicaState, RecordWriter {
   /** Null for a guest. */
   profile: Profile | null;
-  /** The number of records that are waiting to sync. */
+  /** The number of records that are waiting to sync. Unlocks are not counted: the user did not enter them. */
   pendingCount: number;
   syncStatus: SyncStatus;
   /** Resolves when the attempt ends. It never rejects: `syncStatus` has the outcome. */
@@ -66,7 +66,10 @@ export function createRecordsStore({
         account &&
         (state.records.profile.get(account.initialProfile.id) ??
           account.initialProfile),
-      pendingCount: sumBy(Object.values(state.pendingIds), ids => ids.size),
+      pendingCount: sumBy(
+        Object.values(omit(state.pendingIds, ['achievementUnlock'])),
+        ids => ids.size,
+      ),
     });
   }
 

@@ -13,7 +13,13 @@ import { createNavigationTheme } from '../../stylesheets/library-themes';
 import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
 import { HeaderBar, IconButton } from '../common';
+import { FavoriteButton, FavoritesScreen } from '../favorites';
 import { RecommendationsScreen } from '../recommendations';
+import {
+  BlockedAuthorsScreen,
+  ReviewEditorScreen,
+  ReviewsScreen,
+} from '../reviews';
 import {
   DeleteAccountScreen,
   DisplayNameScreen,
@@ -22,7 +28,8 @@ import {
 } from '../settings';
 import { SessionWatcher, SignInScreen } from '../sign-in';
 import { SpotDetailScreen } from '../spot-detail';
-import type { RootStackParamList } from './routes';
+import { SyncScreen } from '../sync';
+import type { RootStackParamList, ScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -56,6 +63,12 @@ const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
 };
 
+function getSpotDetailOptions({
+  route,
+}: ScreenProps<'SpotDetail'>): NativeStackNavigationOptions {
+  return { headerRight: () => <FavoriteButton spotId={route.params.spotId} /> };
+}
+
 export function RootNavigator({
   initialState,
 }: {
@@ -73,7 +86,36 @@ export function RootNavigator({
           component={TabNavigator}
           options={{ headerShown: false }}
         />
-        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+        <Stack.Screen
+          name="SpotDetail"
+          component={SpotDetailScreen}
+          options={getSpotDetailOptions}
+        />
+        <Stack.Screen
+          name="Favorites"
+          component={FavoritesScreen}
+          options={{ title: t('favorites.title') }}
+        />
+        <Stack.Screen
+          name="Reviews"
+          component={ReviewsScreen}
+          options={{ title: t('reviews.title') }}
+        />
+        <Stack.Screen
+          name="ReviewEditor"
+          component={ReviewEditorScreen}
+          options={{ title: t('reviews.own') }}
+        />
+        <Stack.Screen
+          name="BlockedAuthors"
+          component={BlockedAuthorsScreen}
+          options={{ title: t('reviews.blocked.title') }}
+        />
+        <Stack.Screen
+          name="Sync"
+          component={SyncScreen}
+          options={{ title: t('sync.title') }}
+        />
         <Stack.Screen
           name="Recommendations"
           component={RecommendationsScreen}

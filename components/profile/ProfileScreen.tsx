@@ -9,6 +9,7 @@ import {
   Text,
   useAppStore,
 } from '../common';
+import { SyncNotice } from '../sync';
 
 function GuestProfile() {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ function GuestProfile() {
 
 export function ProfileScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useAppStore('records', state => state.profile);
   if (!profile) {
     return <GuestProfile />;
@@ -50,7 +52,13 @@ export function ProfileScreen() {
         <Text variant="title" color="accent" role="heading">
           {profile.displayName ?? t('profile.title')}
         </Text>
+        <SyncNotice />
       </View>
+      <ListRow
+        icon="heart-outline"
+        title={t('favorites.title')}
+        onPress={() => navigation.navigate('Favorites')}
+      />
     </ScrollScreen>
   );
 }

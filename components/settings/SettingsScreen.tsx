@@ -81,6 +81,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             value={profile.displayName ?? undefined}
             onPress={() => navigation.navigate('DisplayName')}
           />
+          <ListRow
+            icon="cloud-sync-outline"
+            title={t('sync.title')}
+            onPress={() => navigation.navigate('Sync')}
+          />
+          <ListRow
+            icon="account-cancel-outline"
+            title={t('reviews.blocked.title')}
+            onPress={() => navigation.navigate('BlockedAuthors')}
+          />
           <SignOutRow email={account.email} />
           <ListRow
             icon="delete-outline"
