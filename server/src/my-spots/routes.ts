@@ -36,6 +36,8 @@ function createSite(spot: MySpot): ConditionsSite {
   }
   return {
     ...getWeatherCell(spot),
+    // A failed fetch logs this id, so it must not reveal the position.
+    id: 'my-spot',
     // Far from the coast, the weather source returns no marine values.
     waterType: 'sea',
     // The entry is unknown, so the lower wave threshold of a shore entry applies.
@@ -66,7 +68,7 @@ export function createMySpotsRouter(
     const conditions: MySpotConditions = {
       ...(await conditionsService.readConditions(site)),
       spotId: id,
-      cellId: site.id,
+      cellId: getWeatherCell(site).id,
     };
     // The phone's HTTP cache would keep a copy after the account is erased.
     response.set('Cache-Control', 'no-store').json(conditions);
