@@ -8,6 +8,7 @@ import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
 import { createExploreStore } from './explore-store';
 import { createLocationStore } from './location-store';
+import { createMySpotConditionsStore } from './my-spot-conditions-store';
 import { linkProfileSettings } from './profile-settings';
 import { createRatingsStore } from './ratings-store';
 import { createRecordsStore } from './records-store';
@@ -55,6 +56,11 @@ export function createStores(deviceServices: DeviceServices) {
     location: createLocationStore({
       storage,
       locationService: deviceServices.location,
+    }),
+    mySpotConditions: createMySpotConditionsStore({
+      accountStore: account,
+      recordsStore: records,
+      apiClient,
     }),
     reviews: createReviewsStore({
       storage,
