@@ -17,11 +17,7 @@ interface ExploreMapProps {
   isVisible: boolean;
 }
 
-export const ExploreMap = memo(function ExploreMapContent({
-  MapView,
-  results,
-  isVisible,
-}: ExploreMapProps) {
+function ExploreMapContent({ MapView, results, isVisible }: ExploreMapProps) {
   const setRegion = useAppStore('explore', state => state.setRegion);
   const openSpot = useOpenSpot();
   const [clusterSpots, setClusterSpots] = useState<Spot[]>();
@@ -60,7 +56,12 @@ export const ExploreMap = memo(function ExploreMapContent({
       )}
     </View>
   );
-});
+}
+
+// In React 19.2, effect events never update in a component that is passed directly to `memo`.
+export const ExploreMap = memo((props: ExploreMapProps) => (
+  <ExploreMapContent {...props} />
+));
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },

@@ -75,5 +75,8 @@ const useStyles = createThemedStyles(colors => ({
   searchRow: { flexDirection: 'row', gap: 8, paddingHorizontal: PAGE_MARGIN },
   searchField: { flex: 1 },
   viewButton: { borderRadius: RADII.medium, backgroundColor: colors.surface },
-  floating: { backgroundColor: colors.elevated, boxShadow: FLOATING_SHADOW },
+  floating: {
+    backgroundColor: colors.elevated,
+    boxShadow: `0 0 0 1px ${colors.divider}, ${FLOATING_SHADOW}`,
+  },
 }));

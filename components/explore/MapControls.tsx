@@ -8,11 +8,9 @@ import {
   RADII,
 } from '../../stylesheets/theme';
 import { Button, IconButton, Notice, useAppStore } from '../common';
+import { SourceCredit } from '../conditions';
 import { ConditionsNotice, useLocate } from '../spots';
 import type { ExploreResults } from './use-explore-results';
-
-/** Leaves the map provider's logo and legal link uncovered, as their terms require. */
-const ATTRIBUTION_HEIGHT = 36;
 
 interface MapControlsProps {
   results: ExploreResults;
@@ -25,6 +23,7 @@ export function MapControls({ results, onLocate }: MapControlsProps) {
   const styles = useStyles();
   const spotCount = useAppStore('catalog', state => state.spots.length);
   const isLocating = useAppStore('location', state => state.isLocating);
+  const hasSource = useAppStore('conditions', state => state.source !== null);
   const setView = useAppStore('explore', state => state.setView);
   const clearQueryAndFilters = useAppStore(
     'explore',
@@ -66,7 +65,7 @@ export function MapControls({ results, onLocate }: MapControlsProps) {
             icon="map-search-outline"
             message={t('explore.empty.title')}
             action={{
-              label: t('explore.empty.clear'),
+              label: t('explore.map.clear'),
               onPress: clearQueryAndFilters,
             }}
           />
@@ -74,6 +73,13 @@ export function MapControls({ results, onLocate }: MapControlsProps) {
       ) : (
         <ConditionsNotice style={styles.floating} />
       )}
+      <View style={styles.attribution}>
+        {hasSource && (
+          <View style={styles.credit}>
+            <SourceCredit />
+          </View>
+        )}
+      </View>
       {permissionDialog}
     </View>
   );
@@ -84,7 +90,7 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: PAGE_MARGIN,
     right: PAGE_MARGIN,
-    bottom: ATTRIBUTION_HEIGHT,
+    bottom: 4,
     gap: 8,
     pointerEvents: 'box-none',
   },
@@ -94,7 +100,24 @@ const useStyles = createThemedStyles(colors => ({
     gap: 8,
     pointerEvents: 'box-none',
   },
+  // The corners of this row stay free for the map provider's logo and legal link.
+  attribution: {
+    minHeight: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  credit: {
+    paddingHorizontal: 6,
+    borderRadius: RADII.small,
+    backgroundColor: `${colors.elevated}CC`,
+  },
   floating: { borderRadius: RADII.medium, boxShadow: FLOATING_SHADOW },
   resultsButton: { flexShrink: 1 },
-  locateButton: { marginLeft: 'auto', backgroundColor: colors.elevated },
+  locateButton: {
+    marginLeft: 'auto',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.elevated,
+  },
 }));

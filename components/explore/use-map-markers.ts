@@ -1,5 +1,6 @@
 import type { Spot } from '@sumbi/models/catalog';
 import type { ScoreStatus } from '@sumbi/models/conditions';
+import { listStatusShares } from '@sumbi/models/explore';
 import { createClusterIndex, type ClusterExpansion } from '@sumbi/models/map';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,9 +60,9 @@ export function useMapMarkers(
     ? [createUserMarker(userPosition, t('explore.map.userPosition'))]
     : [];
   const clusterMarkers = clusters.map(cluster =>
-    createClusterMarker(cluster, {
+    createClusterMarker(cluster, listStatusShares(cluster.points, views), {
       accessibilityLabel: t('explore.map.cluster', {
-        spotCount: cluster.pointCount,
+        spotCount: cluster.points.length,
       }),
       onPress: () => onPressCluster(index.expandCluster(cluster)),
     }),

@@ -1,3 +1,4 @@
+import type { StatusShare } from '@sumbi/models/explore';
 import type { Position } from '@sumbi/models/geo';
 import type { Cluster } from '@sumbi/models/map';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import {
   TOUCH_TARGET_SIZE,
 } from '../../stylesheets/theme';
 import { Icon, Text, type IconName, type MapMarker } from '../common';
+import { ClusterCircle } from './ClusterCircle';
 
 /** Fits an icon beside three digits. */
 const PIN_WIDTH = 60;
@@ -14,24 +16,11 @@ const USER_DOT_SIZE = 28;
 
 type MarkerBehavior = Pick<MapMarker, 'accessibilityLabel' | 'onPress'>;
 
-export interface PinProps {
+interface PinProps {
   /** By default the colour of controls. */
   fill?: string;
   icon?: IconName;
   label?: string;
-}
-
-function MarkerLabel({ label }: { label: string }) {
-  return (
-    <Text
-      variant="label"
-      weight="bold"
-      color="onPrimary"
-      allowFontScaling={false}
-    >
-      {label}
-    </Text>
-  );
 }
 
 function Pin({ fill, icon, label }: PinProps) {
@@ -42,20 +31,18 @@ function Pin({ fill, icon, label }: PinProps) {
       <View style={[styles.pinTip, styles.pinTipOutline]} />
       <View style={[styles.shape, styles.pinBody, fillStyle]}>
         {icon && <Icon name={icon} size={15} color="onPrimary" />}
-        {label !== undefined && <MarkerLabel label={label} />}
+        {label !== undefined && (
+          <Text
+            variant="label"
+            weight="bold"
+            color="onPrimary"
+            allowFontScaling={false}
+          >
+            {label}
+          </Text>
+        )}
       </View>
       <View style={[styles.pinTip, styles.pinTipFill, fillStyle]} />
-    </View>
-  );
-}
-
-function ClusterCircle({ count }: { count: number }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.halo}>
-      <View style={[styles.shape, styles.cluster]}>
-        <MarkerLabel label={String(count)} />
-      </View>
     </View>
   );
 }
@@ -76,7 +63,7 @@ export function createPinMarker(
 ): MapMarker {
   return {
     ...behavior,
-    key: ['pin', point.id, pin.fill, pin.icon, pin.label].join(':'),
+    key: JSON.stringify([point.id, pin]),
     position: point,
     content: <Pin {...pin} />,
     width: PIN_WIDTH,
@@ -86,14 +73,16 @@ export function createPinMarker(
 }
 
 export function createClusterMarker(
-  cluster: Cluster,
+  cluster: Cluster<unknown>,
+  shares: StatusShare[],
   behavior: MarkerBehavior,
 ): MapMarker {
+  const count = cluster.points.length;
   return {
     ...behavior,
-    key: ['cluster', cluster.lat, cluster.lon, cluster.pointCount].join(':'),
+    key: JSON.stringify([cluster.lat, cluster.lon, count, shares]),
     position: cluster,
-    content: <ClusterCircle count={cluster.pointCount} />,
+    content: <ClusterCircle count={count} shares={shares} />,
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
     anchor: 'center',
@@ -153,7 +142,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.pill,
     backgroundColor: `${colors.accent}40`,
   },
-  cluster: { minWidth: 38, height: 38, borderRadius: RADII.pill },
   userDot: {
     width: 16,
     height: 16,

@@ -1,5 +1,5 @@
 import type { Activity, Difficulty, EntryType, SiteType } from '../catalog';
-import { getDisplayUnit, type UnitSystem } from '../units';
+import { convertToDisplay, type UnitSystem } from '../units';
 import { isInSeason, type SpotListing } from './listing';
 
 /** Inclusive. A null bound is open. */
@@ -37,16 +37,20 @@ export function isBounded({ min, max }: ValueRange): boolean {
   return min !== null || max !== null;
 }
 
-function isInRange(
-  value: number | null,
-  { min, max }: ValueRange,
-  tolerance = 0,
-): boolean {
-  return (
-    value !== null &&
-    (min === null || value >= min - tolerance) &&
-    (max === null || value <= max + tolerance)
-  );
+function isInRange(value: number, { min, max }: ValueRange): boolean {
+  return (min === null || value >= min) && (max === null || value <= max);
+}
+
+/** Compares the whole degrees that rows show: 25.6 °C reads "26 °C" and is in a range that starts at 26. */
+function createWaterTempPredicate({ min, max }: ValueRange, units: UnitSystem) {
+  const roundDegrees = (tempC: number) =>
+    convertToDisplay('temperature', tempC, units, 0);
+  const displayRange = {
+    min: min === null ? null : roundDegrees(min),
+    max: max === null ? null : roundDegrees(max),
+  };
+  return (tempC: number | null) =>
+    tempC !== null && isInRange(roundDegrees(tempC), displayRange);
 }
 
 function includesAny<Value>(values: Value[], selection: Value[]): boolean {
@@ -62,8 +66,10 @@ export function filterListings(
     filters;
   const hasDepthRange = isBounded(filters.maxDepthRangeM);
   const hasWaterTempRange = isBounded(filters.waterTempRangeC);
-  // Rows show whole degrees, so 25.6 °C reads "26 °C" and belongs to a range that starts at 26.
-  const roundingToleranceC = 0.49 / getDisplayUnit('temperature', units).factor;
+  const isWaterTempInRange = createWaterTempPredicate(
+    filters.waterTempRangeC,
+    units,
+  );
 
   return listings.filter(listing => {
     const { spot, conditions } = listing;
@@ -75,11 +81,7 @@ export function filterListings(
       (speciesId === null || spot.speciesIds.includes(speciesId)) &&
       (!hasDepthRange || isInRange(spot.maxDepthM, filters.maxDepthRangeM)) &&
       (!hasWaterTempRange ||
-        isInRange(
-          conditions?.waterTempC ?? null,
-          filters.waterTempRangeC,
-          roundingToleranceC,
-        )) &&
+        isWaterTempInRange(conditions?.waterTempC ?? null)) &&
       (!filters.isInSeason || isInSeason(spot, listing.localMonth))
     );
   });

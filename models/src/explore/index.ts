@@ -4,3 +4,4 @@ export * from './range-slider';
 export * from './sort';
 export * from './spot-facts';
 export * from './spot-search';
+export * from './status-shares';

@@ -12,12 +12,12 @@ function expandOnlyCluster(index) {
   return index.expandCluster(cluster);
 }
 
-test('points whose markers would overlap form a cluster with their count', () => {
+test('points whose markers would overlap form a cluster', () => {
   const index = createClusterIndex([MUNSEOM, UDO]);
 
   expect(index.getFeatures(KOREA, WIDTH_PX)).toMatchObject({
     points: [],
-    clusters: [{ pointCount: 2 }],
+    clusters: [{ points: [MUNSEOM, UDO] }],
   });
 });
 
@@ -71,5 +71,7 @@ test('a dense viewport represents every point with fewer than 100 features', () 
   );
 
   expect(points.length + clusters.length).toBeLessThan(100);
-  expect(points.length + sumBy(clusters, c => c.pointCount)).toBe(2500);
+  expect(
+    points.length + sumBy(clusters, cluster => cluster.points.length),
+  ).toBe(2500);
 });

@@ -7,22 +7,22 @@ import { getBoundingRegion, type MapRegion } from './region';
 const MAX_FEATURE_COUNT = 99;
 
 const TILE_SIZE_PX = 256;
-const CLUSTER_RADIUS_PX = 48;
-/** Points that still cluster at this zoom, within about 450 m, are listed rather than separated. */
+const CLUSTER_RADIUS_PX = 42;
+/** Points that still cluster at this zoom, within about 400 m, are listed rather than separated. */
 const MAX_ZOOM = 14;
 /** Narrow enough to reach `MAX_ZOOM` on any phone. */
 const MIN_EXPANSION_LON_DELTA = 0.02;
 /** Includes a quarter of the viewport beyond each edge, so a short pan reveals mounted markers. */
 const QUERY_RADIUS_FACTOR = 0.75;
 
-export interface Cluster extends Position {
+export interface Cluster<Point> extends Position {
   clusterId: number;
-  pointCount: number;
+  points: Point[];
 }
 
 export interface MapFeatures<Point> {
   points: Point[];
-  clusters: Cluster[];
+  clusters: Cluster<Point>[];
 }
 
 export type ClusterExpansion<Point> =
@@ -31,7 +31,7 @@ export type ClusterExpansion<Point> =
 
 export interface ClusterIndex<Point> {
   getFeatures(region: MapRegion, viewportWidthPx: number): MapFeatures<Point>;
-  expandCluster(cluster: Cluster): ClusterExpansion<Point>;
+  expandCluster(cluster: Cluster<Point>): ClusterExpansion<Point>;
 }
 
 function getZoom(region: MapRegion, viewportWidthPx: number): number {
@@ -54,10 +54,14 @@ function getQueryBounds(region: MapRegion): [number, number, number, number] {
 export function createClusterIndex<Point extends Position>(
   points: readonly Point[],
 ): ClusterIndex<Point> {
-  const supercluster = new Supercluster<{ point: Point }, {}>({
+  const supercluster = new Supercluster<{ point: Point }, { points: Point[] }>({
     extent: TILE_SIZE_PX,
     radius: CLUSTER_RADIUS_PX,
     maxZoom: MAX_ZOOM,
+    map: ({ point }) => ({ points: [point] }),
+    reduce(cluster, member) {
+      cluster.points = cluster.points.concat(member.points);
+    },
   }).load(
     points.map(point => ({
       type: 'Feature',
@@ -84,7 +88,7 @@ export function createClusterIndex<Point extends Position>(
         } else {
           features.clusters.push({
             clusterId: properties.cluster_id,
-            pointCount: properties.point_count,
+            points: properties.points,
             lon: geometry.coordinates[0]!,
             lat: geometry.coordinates[1]!,
           });
@@ -93,10 +97,7 @@ export function createClusterIndex<Point extends Position>(
       return features;
     },
 
-    expandCluster({ clusterId }) {
-      const members = supercluster
-        .getLeaves(clusterId, Infinity)
-        .map(leaf => leaf.properties.point);
+    expandCluster({ clusterId, points: members }) {
       if (supercluster.getClusterExpansionZoom(clusterId) > MAX_ZOOM) {
         return { type: 'list', points: members };
       }

@@ -10,9 +10,9 @@ export interface MapRegion extends Position {
 /** Centred on the Indo-Pacific, which has the most spots, because a phone shows only part of it. */
 export const WORLD_REGION: MapRegion = {
   lat: 12,
-  lon: 110,
-  latDelta: 140,
-  lonDelta: 180,
+  lon: 115,
+  latDelta: 110,
+  lonDelta: 120,
 };
 
 const KM_PER_DEGREE = 111.2;

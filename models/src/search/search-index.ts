@@ -10,6 +10,9 @@ const CJK_CHARACTER = '[\u1100-\u11ff\u3000-\u9fff]';
 const SPACES_BEFORE_CJK = new RegExp(` +(?=${CJK_CHARACTER})`, 'g');
 const STARTS_WITH_CJK = new RegExp(`^${CJK_CHARACTER}`);
 
+/** Further terms, as in a pasted paragraph, are ignored. */
+const MAX_TERM_COUNT = 12;
+
 type TextGroup = readonly (string | null | undefined)[];
 
 interface IndexEntry<Item> {
@@ -59,14 +62,21 @@ function createTermPredicate(
   return text => text.includes(substring);
 }
 
+function combinePredicates(
+  first: TextPredicate,
+  second: TextPredicate,
+): TextPredicate {
+  return text => first(text) && second(text);
+}
+
 function createQueryPredicate(
   query: string,
   position: 'wordStart' | 'anywhere',
 ): TextPredicate {
-  const predicates = normalizeText(query)
-    .split(/ +/)
-    .map(term => createTermPredicate(term, position));
-  return text => predicates.every(predicate => predicate(text));
+  return normalizeText(query)
+    .split(/ +/, MAX_TERM_COUNT)
+    .map(term => createTermPredicate(term, position))
+    .reduce(combinePredicates);
 }
 
 /**

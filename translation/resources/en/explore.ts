@@ -17,6 +17,7 @@ export const explore = {
     userPosition: 'Your location',
     listSpots_one: 'List {{count}} spot',
     listSpots_other: 'List {{count}} spots',
+    clear: 'Clear',
   },
   location: {
     locate: 'Show my location',

@@ -2,6 +2,7 @@ export const spotDetail = {
   about: 'About this spot',
   activities: 'Activities',
   siteTypes: 'Site type',
+  hazards: 'Watch for',
   approximate: 'Approximate position',
   copyCoordinates: 'Copy coordinates',
   coordinatesCopied: 'Coordinates copied',

@@ -17,6 +17,7 @@ export const explore: Translation<typeof english> = {
     closeSpots: 'この場所のポイント',
     userPosition: '現在地',
     listSpots_other: '{{count}}件をリスト表示',
+    clear: 'クリア',
   },
   location: {
     locate: '現在地を表示',

@@ -17,6 +17,7 @@ export const explore: Translation<typeof english> = {
     closeSpots: '이곳의 포인트',
     userPosition: '내 위치',
     listSpots_other: '{{count}}곳 목록 보기',
+    clear: '지우기',
   },
   location: {
     locate: '내 위치 보기',
@@ -68,7 +69,7 @@ export const explore: Translation<typeof english> = {
     outdated: '최신 점수가 아닙니다: {{asOf}}',
     offlineWithoutScores:
       '연결할 수 없습니다. 다시 연결되면 점수가 표시됩니다.',
-    unavailable: '지금은 해양 상황을 불러올 수 없습니다.',
+    unavailable: '지금은 바다 상태를 불러올 수 없습니다.',
   },
   months: {
     range: '{{first}}~{{last}}',

@@ -17,6 +17,7 @@ export const explore: Translation<typeof english> = {
     closeSpots: '此处的潜点',
     userPosition: '我的位置',
     listSpots_other: '列出 {{count}} 个潜点',
+    clear: '清除',
   },
   location: {
     locate: '显示我的位置',
@@ -31,7 +32,7 @@ export const explore: Translation<typeof english> = {
     relevance: '最相关',
     distance: '距离最近',
     name: '名称',
-    score: '指数最高',
+    score: '评分最高',
     rating: '评价最高',
   },
   filters: {
@@ -63,9 +64,9 @@ export const explore: Translation<typeof english> = {
     waves: '浪高 {{value}}',
   },
   notice: {
-    offline: '无法连接。指数：{{asOf}}',
-    outdated: '指数不是最新的：{{asOf}}',
-    offlineWithoutScores: '无法连接。恢复网络后将显示指数。',
+    offline: '无法连接。评分：{{asOf}}',
+    outdated: '评分不是最新的：{{asOf}}',
+    offlineWithoutScores: '无法连接。恢复网络后将显示评分。',
     unavailable: '暂时无法获取海况。',
   },
   months: {
