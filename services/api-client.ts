@@ -101,6 +101,17 @@ export function createApiClient(httpClient: AxiosInstance) {
       }
     },
 
+    /** Returns the URL and headers of `path`, for a native module that sends its own requests. */
+    getResource(path: string): {
+      uri: string;
+      headers: Record<string, string>;
+    } {
+      return {
+        uri: httpClient.getUri({ url: path }),
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      };
+    },
+
     async sendRequest<Body>(
       request: ApiRequest,
       schema: z.ZodType<Body>,

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Position } from '@sumbi/models/geo';
 import type { DiveGrouping } from '@sumbi/models/logbook';
+import type { MediaItem } from '@sumbi/models/records';
 
 export type TabParamList = {
   Explore: undefined;
@@ -23,6 +24,10 @@ export type RootStackParamList = {
   SpeciesDetail: { speciesId: string };
   Collection: undefined;
   LogDetail: { logId: string };
+  MediaViewer: {
+    items: Pick<MediaItem, 'id' | 'kind'>[];
+    initialIndex: number;
+  };
   Stats: undefined;
   Achievements: undefined;
   ImportExport: undefined;

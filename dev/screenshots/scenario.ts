@@ -13,7 +13,10 @@ export interface ScenarioContext {
   /** Signs the device in to a test login whose data is reset first. Call it before `openApp`. */
   signIn(login: keyof typeof TEST_LOGINS): Promise<void>;
   /** Launches the app on `route`. Device storage survives between calls within a scenario. */
-  openApp(route: AppRoute, parameters?: { position?: string }): Promise<void>;
+  openApp(
+    route: AppRoute,
+    parameters?: { position?: string; camera?: 'denied' },
+  ): Promise<void>;
   /** Presses the visible control whose accessible name contains `name`. */
   pressControl(
     name: string,

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+// Node's default of 5 minutes is too short for a video upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
+const SOCKET_IDLE_TIMEOUT_MS = 2 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -15,7 +18,9 @@ export async function startHttpServer(
   listener: RequestListener,
   address: { port: number; host?: string },
 ): Promise<HttpServer> {
-  const server = createServer(listener).listen(address);
+  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, listener)
+    .setTimeout(SOCKET_IDLE_TIMEOUT_MS)
+    .listen(address);
   await once(server, 'listening');
 
   async function close() {
