@@ -1,28 +1,16 @@
 import type { Spot } from '@sumbi/models/catalog';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Section, Tag, useAppStore, useFormatter } from '../common';
+import { Section } from '../common';
+import { SpeciesStrip } from '../species';
 
-export function SpeciesSection({ spot }: { spot: Spot }) {
+export function SpeciesSection({ spot: { speciesIds } }: { spot: Spot }) {
   const { t } = useTranslation();
-  const { localizeText } = useFormatter();
-  const speciesById = useAppStore('catalog', state => state.speciesById);
-  const species = compact(spot.speciesIds.map(id => speciesById.get(id)));
-  if (species.length === 0) {
+  if (speciesIds.length === 0) {
     return null;
   }
   return (
-    <Section title={t('spotDetail.species')} count={species.length}>
-      <View style={styles.names}>
-        {species.map(({ id, names }) => (
-          <Tag key={id} label={localizeText(names)} />
-        ))}
-      </View>
+    <Section title={t('spotDetail.species')} count={speciesIds.length}>
+      <SpeciesStrip speciesIds={speciesIds} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  names: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

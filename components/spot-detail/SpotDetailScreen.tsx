@@ -7,6 +7,7 @@ import { PAGE_MARGIN, TYPOGRAPHY, useTheme } from '../../stylesheets/theme';
 import { EmptyState, ScrollScreen, useAppStore, useFormatter } from '../common';
 import { ConditionsSection, useSpotConditions } from '../conditions';
 import type { ScreenProps } from '../navigation';
+import { ReviewsSection } from '../reviews';
 import { useSpotListings } from '../spots';
 import { AboutSection } from './AboutSection';
 import { BestMonthsSection } from './BestMonthsSection';
@@ -27,6 +28,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
     spotKind: 'catalog',
   });
   const listing = useSpotListings(useMemo(() => [spot], [spot]))[0]!;
+  const refreshReviews = useAppStore('reviews', state => state.refreshReviews);
 
   const [isNameHidden, setIsNameHidden] = useState(false);
   const title = isNameHidden ? localizeText(spot.name) : undefined;
@@ -41,7 +43,10 @@ function SpotDetail({ spot }: { spot: Spot }) {
       refreshControl={
         <RefreshControl
           refreshing={conditions.isRefreshing}
-          onRefresh={conditions.refresh}
+          onRefresh={() => {
+            conditions.refresh();
+            refreshReviews(spot.id);
+          }}
           tintColor={colors.accent}
         />
       }
@@ -51,6 +56,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
       <AboutSection spot={spot} />
       <BestMonthsSection listing={listing} />
       <SpeciesSection spot={spot} />
+      <ReviewsSection spotId={spot.id} />
       <LocationSection
         position={spot}
         name={localizeText(spot.name)}

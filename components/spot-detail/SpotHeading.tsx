@@ -7,6 +7,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Tag, Text, useFormatter } from '../common';
+import { RatingLabel } from '../reviews';
 import { formatMonths } from '../spots';
 
 export function SpotHeading({ listing }: { listing: SpotListing }) {
@@ -32,6 +33,11 @@ export function SpotHeading({ listing }: { listing: SpotListing }) {
         {spot.entryTypes.map(entryType => (
           <Tag key={entryType} label={t(`catalog.entryTypes.${entryType}`)} />
         ))}
+        <RatingLabel
+          rating={listing.rating}
+          variant="body"
+          style={styles.rating}
+        />
       </View>
       {isClosedNow(listing) && (
         <Notice
@@ -49,4 +55,5 @@ export function SpotHeading({ listing }: { listing: SpotListing }) {
 const styles = StyleSheet.create({
   heading: { gap: 10, marginBottom: -6 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  rating: { marginLeft: 'auto' },
 });

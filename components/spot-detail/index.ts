@@ -1,1 +1,2 @@
+export * from './LocationSection';
 export { SpotDetailScreen } from './SpotDetailScreen';

@@ -32,7 +32,7 @@ export function SpotFigures({
   listing: { conditions, distanceKm },
   day,
 }: {
-  listing: SpotListing;
+  listing: Pick<SpotListing, 'conditions' | 'distanceKm'>;
   day?: DaySummary;
 }) {
   const { formatDistance } = useFormatter();

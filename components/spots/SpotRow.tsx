@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
 import { Icon, Text, Touchable, useFormatter, type IconName } from '../common';
 import { ScoreBadge, useConditionsText, WarningIcon } from '../conditions';
+import { RatingLabel } from '../reviews';
 import { SpotFigures } from './SpotFigures';
 
 interface SpotRowProps {
@@ -30,22 +31,18 @@ function Remark({ text, children }: PropsWithChildren<{ text: string }>) {
   );
 }
 
-/** The closure, the warnings and the age of outdated conditions, where they apply. */
-function StatusRemarks({
-  listing,
+/** The warnings and the age of outdated conditions, where they apply. */
+export function ConditionsRemarks({
+  conditions,
   day,
-}: Pick<SpotRowProps, 'listing' | 'day'>) {
-  const { t } = useTranslation();
+}: {
+  conditions: SpotListing['conditions'];
+  day?: DaySummary;
+}) {
   const { getWarningText, formatAsOf } = useConditionsText();
-  const { conditions } = listing;
   const warnings = (day ?? conditions)?.warnings ?? [];
   return (
     <>
-      {!day && isClosedNow(listing) && (
-        <Remark text={t('explore.spot.closed')}>
-          <Icon name="cancel" size={15} color="error" />
-        </Remark>
-      )}
       {warnings.length > 0 && (
         <Remark text={warnings.map(getWarningText).join(' · ')}>
           <View aria-hidden>
@@ -91,10 +88,13 @@ export const SpotRow = memo(function SpotRowContent({
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {formatRegion(spot)}
             </Text>
-            <Text variant="caption">
-              {t(`catalog.difficulties.${spot.difficulty}`)} ·{' '}
-              {formatRange('depth', spot.minDepthM, spot.maxDepthM)}
-            </Text>
+            <View style={styles.facts}>
+              <Text variant="caption">
+                {t(`catalog.difficulties.${spot.difficulty}`)} ·{' '}
+                {formatRange('depth', spot.minDepthM, spot.maxDepthM)}
+              </Text>
+              <RatingLabel rating={listing.rating} />
+            </View>
           </View>
           <SpotFigures listing={listing} day={day} />
         </View>
@@ -103,7 +103,12 @@ export const SpotRow = memo(function SpotRowContent({
             {noteIcon && <Icon name={noteIcon} size={15} />}
           </Remark>
         )}
-        <StatusRemarks listing={listing} day={day} />
+        {!day && isClosedNow(listing) && (
+          <Remark text={t('explore.spot.closed')}>
+            <Icon name="cancel" size={15} color="error" />
+          </Remark>
+        )}
+        <ConditionsRemarks conditions={conditions} day={day} />
         {children}
       </View>
     </Touchable>
@@ -123,5 +128,6 @@ const useStyles = createThemedStyles(colors => ({
   body: { flex: 1, gap: 2 },
   columns: { flexDirection: 'row', gap: 8 },
   text: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   remark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 }));

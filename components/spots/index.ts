@@ -2,6 +2,7 @@ export * from './ConditionsNotice';
 export * from './format-months';
 export * from './LocationMap';
 export * from './markers';
+export * from './SpotFigures';
 export * from './SpotList';
 export * from './SpotRow';
 export * from './use-locate';

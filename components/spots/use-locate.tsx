@@ -1,6 +1,7 @@
 import type { Position } from '@sumbi/models/geo';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PositionAccuracy } from '../../services/device-services';
 import { ConfirmDialog, useAppStore, useDeviceServices } from '../common';
 
 /** For a view that benefits from the position. Prompts at most once per installation. */
@@ -14,8 +15,14 @@ export function useInitialPositionRequest(): void {
   }, [requestPositionOnce]);
 }
 
+interface LocateOptions {
+  accuracy?: PositionAccuracy;
+  /** Says what the position is for, unless that is finding nearby spots. */
+  deniedMessage?: string;
+}
+
 /** For a control that needs the position. The caller renders `permissionDialog`, which explains a denial. */
-export function useLocate() {
+export function useLocate({ accuracy, deniedMessage }: LocateOptions = {}) {
   const { t } = useTranslation();
   const { openSystemSettings } = useDeviceServices();
   const requestPosition = useAppStore(
@@ -26,7 +33,7 @@ export function useLocate() {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function locateUser(): Promise<Position | undefined> {
-    const result = await requestPosition();
+    const result = await requestPosition(accuracy);
     if (result.status === 'found') {
       return result.position;
     }
@@ -42,7 +49,7 @@ export function useLocate() {
     <ConfirmDialog
       isOpen={isDialogOpen}
       title={t('explore.location.deniedTitle')}
-      message={t('explore.location.deniedMessage')}
+      message={deniedMessage ?? t('explore.location.deniedMessage')}
       confirmLabel={t('common.openSettings')}
       onConfirm={() => {
         setIsDialogOpen(false);

@@ -13,15 +13,20 @@ export function useSpotListings(
     'conditions',
     state => state.viewsBySpotId,
   );
+  const ratingsBySpotId = useAppStore(
+    'ratings',
+    state => state.ratingsBySpotId,
+  );
   const nowMs = useAppStore('conditions', state => state.nowMs);
   const position = useAppStore('location', state => origin ?? state.position);
   return useMemo(
     () =>
       createSpotListings(spots, {
         conditionsBySpotId,
+        ratingsBySpotId,
         nowMs,
         origin: position,
       }),
-    [spots, conditionsBySpotId, nowMs, position],
+    [spots, conditionsBySpotId, ratingsBySpotId, nowMs, position],
   );
 }
