@@ -14,6 +14,13 @@ import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
 import { HeaderBar, IconButton } from '../common';
 import { FavoriteButton, FavoritesScreen } from '../favorites';
+import {
+  CountryPickerScreen,
+  MySpotDetailScreen,
+  MySpotEditorScreen,
+  MySpotsScreen,
+  PositionPickerScreen,
+} from '../my-spots';
 import { RecommendationsScreen } from '../recommendations';
 import {
   BlockedAuthorsScreen,
@@ -90,6 +97,27 @@ export function RootNavigator({
           name="SpotDetail"
           component={SpotDetailScreen}
           options={getSpotDetailOptions}
+        />
+        <Stack.Screen
+          name="MySpots"
+          component={MySpotsScreen}
+          options={{ title: t('mySpots.title') }}
+        />
+        <Stack.Screen name="MySpotDetail" component={MySpotDetailScreen} />
+        <Stack.Screen name="MySpotEditor" component={MySpotEditorScreen} />
+        <Stack.Screen
+          name="PositionPicker"
+          component={PositionPickerScreen}
+          options={{
+            title: t('mySpots.position.chooseOnMap'),
+            // On iOS, the back gesture would take over a pan to the right.
+            gestureEnabled: false,
+          }}
+        />
+        <Stack.Screen
+          name="CountryPicker"
+          component={CountryPickerScreen}
+          options={{ title: t('mySpots.country.label') }}
         />
         <Stack.Screen
           name="Favorites"

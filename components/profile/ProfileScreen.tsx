@@ -59,6 +59,11 @@ export function ProfileScreen() {
         title={t('favorites.title')}
         onPress={() => navigation.navigate('Favorites')}
       />
+      <ListRow
+        icon="flag-variant-outline"
+        title={t('mySpots.title')}
+        onPress={() => navigation.navigate('MySpots')}
+      />
     </ScrollScreen>
   );
 }
