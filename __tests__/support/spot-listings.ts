@@ -12,6 +12,7 @@ export function createSpot(id, overrides = {}) {
     name: { en: id },
     aliases: [],
     countryCode: 'KR',
+    regionId: id,
     regionName: { en: 'Coast' },
     lat: 33,
     lon: 126,

@@ -1,4 +1,4 @@
-import type { Species, Spot } from '@sumbi/models/catalog';
+import type { SiteType, Species, Spot } from '@sumbi/models/catalog';
 import {
   createSpotSearchIndex,
   filterListings,
@@ -10,7 +10,9 @@ import {
   type SpotListing,
   type SpotSort,
 } from '@sumbi/models/explore';
+import { memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { COUNTRY_NAMES } from '../../services/country-names';
 import { useAppStore, useFormatter } from '../common';
 import { useSpotListings } from '../spots';
@@ -27,6 +29,7 @@ export interface ExploreResults {
 
 /** Each step is memoized separately, so that a keystroke repeats only the search. */
 export function useExploreResults(): ExploreResults {
+  const { t } = useTranslation();
   const { language, units } = useFormatter();
   const spots = useAppStore('catalog', state => state.spots);
   const species = useAppStore('catalog', state => state.species);
@@ -56,8 +59,14 @@ export function useExploreResults(): ExploreResults {
     [sortedListings, filters, units],
   );
   const searchIndex = useMemo(
-    () => createSpotSearchIndex(spots, species, COUNTRY_NAMES),
-    [spots, species],
+    () =>
+      createSpotSearchIndex(spots, species, {
+        countryNames: COUNTRY_NAMES,
+        getSiteTypeName: memoize((siteType: SiteType) =>
+          t(`catalog.siteTypes.${siteType}`),
+        ),
+      }),
+    [spots, species, t],
   );
 
   return useMemo(() => {

@@ -1,5 +1,5 @@
 import type { Activity, Difficulty, EntryType, SiteType } from '../catalog';
-import { convertToDisplay, type UnitSystem } from '../units';
+import { convertToDisplay, convertToMetric, type UnitSystem } from '../units';
 import { isInSeason, type SpotListing } from './listing';
 
 /** Inclusive. A null bound is open. */
@@ -37,20 +37,29 @@ export function isBounded({ min, max }: ValueRange): boolean {
   return min !== null || max !== null;
 }
 
-function isInRange(value: number, { min, max }: ValueRange): boolean {
-  return (min === null || value >= min) && (max === null || value <= max);
+function isInRange(value: number | null, { min, max }: ValueRange): boolean {
+  return (
+    value !== null &&
+    (min === null || value >= min) &&
+    (max === null || value <= max)
+  );
 }
 
-/** Compares the whole degrees that rows show: 25.6 °C reads "26 °C" and is in a range that starts at 26. */
-function createWaterTempPredicate({ min, max }: ValueRange, units: UnitSystem) {
-  const roundDegrees = (tempC: number) =>
-    convertToDisplay('temperature', tempC, units, 0);
-  const displayRange = {
-    min: min === null ? null : roundDegrees(min),
-    max: max === null ? null : roundDegrees(max),
+/** Rows show whole degrees: 25.5 °C reads "26 °C", so it belongs to a range that starts at 26. */
+function widenToRoundedDegrees(
+  { min, max }: ValueRange,
+  units: UnitSystem,
+): ValueRange {
+  const shiftBound = (tempC: number, offset: number) =>
+    convertToMetric(
+      'temperature',
+      convertToDisplay('temperature', tempC, units, 0) + offset,
+      units,
+    );
+  return {
+    min: min === null ? null : shiftBound(min, -0.5),
+    max: max === null ? null : shiftBound(max, 0.499),
   };
-  return (tempC: number | null) =>
-    tempC !== null && isInRange(roundDegrees(tempC), displayRange);
 }
 
 function includesAny<Value>(values: Value[], selection: Value[]): boolean {
@@ -66,10 +75,7 @@ export function filterListings(
     filters;
   const hasDepthRange = isBounded(filters.maxDepthRangeM);
   const hasWaterTempRange = isBounded(filters.waterTempRangeC);
-  const isWaterTempInRange = createWaterTempPredicate(
-    filters.waterTempRangeC,
-    units,
-  );
+  const waterTempRangeC = widenToRoundedDegrees(filters.waterTempRangeC, units);
 
   return listings.filter(listing => {
     const { spot, conditions } = listing;
@@ -81,7 +87,7 @@ export function filterListings(
       (speciesId === null || spot.speciesIds.includes(speciesId)) &&
       (!hasDepthRange || isInRange(spot.maxDepthM, filters.maxDepthRangeM)) &&
       (!hasWaterTempRange ||
-        isWaterTempInRange(conditions?.waterTempC ?? null)) &&
+        isInRange(conditions?.waterTempC ?? null, waterTempRangeC)) &&
       (!filters.isInSeason || isInSeason(spot, listing.localMonth))
     );
   });

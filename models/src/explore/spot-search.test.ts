@@ -15,7 +15,7 @@ const SPECIES = [
   {
     id: 'titan',
     names: { en: 'Titan triggerfish' },
-    aliases: [],
+    aliases: ['Indonesia trigger'],
     scientificName: 'Balistoides viridescens',
   },
 ];
@@ -33,6 +33,7 @@ const LISTINGS = [
     regionName: { en: 'Bali' },
     speciesIds: ['manta'],
   }),
+  createListing('balicasag', { countryCode: 'PH', siteTypes: ['wall'] }),
   createListing('munseom', {
     name: { en: 'Munseom', ko: '문섬' },
     aliases: ['Moon Island'],
@@ -40,7 +41,10 @@ const LISTINGS = [
   }),
 ];
 const SPOTS = LISTINGS.map(listing => listing.spot);
-const index = createSpotSearchIndex(SPOTS, SPECIES, COUNTRY_NAMES);
+const index = createSpotSearchIndex(SPOTS, SPECIES, {
+  countryNames: COUNTRY_NAMES,
+  getSiteTypeName: siteType => siteType,
+});
 
 function searchIds(query, sort = 'relevance') {
   return listSpotIds(selectMatches(LISTINGS, matchSpots(index, query), sort));
@@ -64,6 +68,14 @@ test.each(['만타', '쥐가오리', 'mobula', 'Mobula alf'])(
   },
 );
 
+test('a country is found by its everyday name', () => {
+  expect(searchIds('korea')).toEqual(['munseom']);
+});
+
+test('a site type finds the spots of that type', () => {
+  expect(searchIds('wall')).toEqual(['balicasag']);
+});
+
 test('a name match ranks above a species match', () => {
   expect(searchIds('manta')).toEqual(['manta-point', 'channel']);
 });
@@ -79,7 +91,15 @@ test('only a spot that matched through a species reports that species', () => {
 });
 
 test('part of a genus does not match', () => {
+  expect(searchIds('balist')).toEqual([]);
+});
+
+test('the full name of a region does not match longer words', () => {
   expect(searchIds('bali')).toEqual(['manta-point']);
+});
+
+test('the full name of a country does not match species', () => {
+  expect(searchIds('indonesia')).toEqual(['manta-point']);
 });
 
 test.each(['manta ray palau', 'palau manta ray'])(

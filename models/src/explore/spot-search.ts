@@ -1,5 +1,5 @@
-import { range } from 'es-toolkit';
-import type { Species, Spot } from '../catalog';
+import { range, uniqBy } from 'es-toolkit';
+import type { SiteType, Species, Spot } from '../catalog';
 import type { LocalizedText } from '../language';
 import {
   createSearchIndex,
@@ -17,10 +17,26 @@ const SPECIES_RANK = 3;
 /** Bounds the number of searches that a pasted paragraph causes. */
 const MAX_COMBINED_WORD_COUNT = 6;
 
+/** Everyday names that differ from the displayed ones. */
+const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ['UAE'],
+  GB: ['UK', 'Britain'],
+  KR: ['Korea', '대한민국'],
+  US: ['USA'],
+};
+
+/** The display names of the codes in a spot. */
+interface SearchLabels {
+  countryNames: Record<string, LocalizedText>;
+  getSiteTypeName(siteType: SiteType): string;
+}
+
 export interface SpotSearchIndex {
   spotIndex: SearchIndex<Spot>;
   speciesIndex: SearchIndex<Species>;
   species: readonly Species[];
+  /** The normalized names of the regions and countries. */
+  locationNames: ReadonlySet<string>;
   spotsBySpeciesId: ReadonlyMap<string, Spot[]>;
 }
 
@@ -33,21 +49,30 @@ export interface SpotMatches {
 export function createSpotSearchIndex(
   spots: readonly Spot[],
   species: readonly Species[],
-  countryNames: Record<string, LocalizedText>,
+  { countryNames, getSiteTypeName }: SearchLabels,
 ): SpotSearchIndex {
   const spotsBySpeciesId = new Map(species.map(({ id }) => [id, [] as Spot[]]));
   for (const spot of spots) {
     spot.speciesIds.forEach(id => spotsBySpeciesId.get(id)?.push(spot));
   }
+  const listLocationNames = ({ regionName, countryCode }: Spot) => [
+    ...Object.values(regionName),
+    ...Object.values<string>(countryNames[countryCode] ?? {}),
+    ...(COUNTRY_ALIASES[countryCode] ?? []),
+  ];
+  const regionSpots = uniqBy(spots, spot => spot.regionId);
   return {
     species,
+    locationNames: new Set(
+      regionSpots.flatMap(listLocationNames).map(normalizeText),
+    ),
     spotsBySpeciesId,
     spotIndex: createSearchIndex(spots, spot => [
       Object.values(spot.name),
       [
         ...spot.aliases,
-        ...Object.values(spot.regionName),
-        ...Object.values(countryNames[spot.countryCode] ?? {}),
+        ...listLocationNames(spot),
+        ...spot.siteTypes.map(getSiteTypeName),
       ],
     ]),
     speciesIndex: createSearchIndex(species, ({ names, aliases }) => [
@@ -57,7 +82,7 @@ export function createSpotSearchIndex(
   };
 }
 
-/** A scientific name needs its whole genus, or "bali" would find every spot with a Balistoides. */
+/** A scientific name needs its whole genus, because its first syllables match too many other words. */
 function findSpecies(index: SpotSearchIndex, query: string): Species[] {
   const normalizedQuery = normalizeText(query);
   const scientificPrefix = normalizedQuery.includes(' ')
@@ -123,8 +148,15 @@ function matchSpeciesInLocation(
   return matches;
 }
 
-/** Finds spots by name, alias, region, country or species, in every language. */
+/** Finds spots by name, alias, region, country, site type or species. */
 export function matchSpots(index: SpotSearchIndex, query: string): SpotMatches {
+  // "oman" means neither Tioman nor every spot with an Oman butterflyfish.
+  if (index.locationNames.has(normalizeText(query))) {
+    return {
+      ranksBySpot: rankMatches(index.spotIndex, query, 'wholeWord'),
+      speciesBySpot: new Map(),
+    };
+  }
   const matches = {
     ranksBySpot: rankMatches(index.spotIndex, query),
     speciesBySpot: new Map(),

@@ -24,6 +24,9 @@ interface IndexEntry<Item> {
 
 export type SearchIndex<Item> = readonly IndexEntry<Item>[];
 
+/** Where a term must occur. Korean, Japanese and Chinese terms match anywhere. */
+type TermPosition = 'anywhere' | 'wordStart' | 'wholeWord';
+
 type TextPredicate = (text: string) => boolean;
 
 /** `getTextGroups` returns an item's texts by descending importance, such as `[names, [region]]`. */
@@ -52,14 +55,21 @@ function createInitialsPredicate(initials: string): TextPredicate {
 
 function createTermPredicate(
   term: string,
-  position: 'wordStart' | 'anywhere',
+  position: TermPosition,
 ): TextPredicate {
   if (CONSONANTS_ONLY.test(term)) {
     return createInitialsPredicate(term);
   }
-  const substring =
-    position === 'anywhere' || STARTS_WITH_CJK.test(term) ? term : ` ${term}`;
-  return text => text.includes(substring);
+  if (position === 'anywhere' || STARTS_WITH_CJK.test(term)) {
+    return text => text.includes(term);
+  }
+  const wordStart = ` ${term}`;
+  if (position === 'wordStart') {
+    return text => text.includes(wordStart);
+  }
+  // A normalized term has only letters and digits, so it needs no escaping.
+  const wholeWord = new RegExp(`${wordStart}(?![a-z])`);
+  return text => text.includes(wordStart) && wholeWord.test(text);
 }
 
 function combinePredicates(
@@ -71,7 +81,7 @@ function combinePredicates(
 
 function createQueryPredicate(
   query: string,
-  position: 'wordStart' | 'anywhere',
+  position: TermPosition,
 ): TextPredicate {
   return normalizeText(query)
     .split(/ +/, MAX_TERM_COUNT)
@@ -87,8 +97,9 @@ function createQueryPredicate(
 export function rankMatches<Item>(
   index: SearchIndex<Item>,
   query: string,
+  position: TermPosition = 'anywhere',
 ): Map<Item, number> {
-  const hasTerms = createQueryPredicate(query, 'anywhere');
+  const hasTerms = createQueryPredicate(query, position);
   const hasTermsAtWordStarts = createQueryPredicate(query, 'wordStart');
   const ranksByItem = new Map<Item, number>();
   for (const { item, cumulativeTexts, fullText } of index) {
