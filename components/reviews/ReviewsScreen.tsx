@@ -12,6 +12,9 @@ import { SpotTitle } from './SpotTitle';
 import { useReviewMenu } from './use-review-menu';
 import { useSpotReviews, type SpotReviewsView } from './use-spot-reviews';
 
+/** FlashList otherwise scrolls when blocking an author removes the first visible row. */
+const SCROLL_ANCHORING = { disabled: true };
+
 function NextPageFooter({
   reviews: { page, firstPageStatus, nextPageStatus },
   onLoad,
@@ -64,6 +67,7 @@ export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
           <ReviewRow review={item} onOpenMenu={openMenu} />
         )}
         onEndReached={() => loadNextPage(spotId)}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         refreshControl={
           <RefreshControl

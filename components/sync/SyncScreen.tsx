@@ -1,10 +1,10 @@
-import { RECORD_TYPES } from '@sumbi/models/records';
 import { countBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
 import { ScrollScreen, Section, Text, useAppStore } from '../common';
 import { PendingRecordsRow, PendingUploadsRow } from './PendingRows';
+import { RECORD_TYPES_IN_DISPLAY_ORDER } from './record-labels';
 import { SyncErrorRow } from './SyncErrorRow';
 import { SyncStatusCard } from './SyncStatusCard';
 import { useSyncSummary } from './use-sync-summary';
@@ -46,7 +46,9 @@ function PendingSection() {
   const { t } = useTranslation();
   const pendingIds = useAppStore('records', state => state.pendingIds);
   const mediaItems = useAppStore('records', state => state.records.mediaItem);
-  const pendingTypes = RECORD_TYPES.filter(type => pendingIds[type].size > 0);
+  const pendingTypes = RECORD_TYPES_IN_DISPLAY_ORDER.filter(
+    type => pendingIds[type].size > 0,
+  );
   // A file uploads only after its record has synced.
   const pendingUploads = [...mediaItems.values()].filter(
     ({ id, status }) => status !== 'uploaded' && !pendingIds.mediaItem.has(id),

@@ -2,15 +2,19 @@ import type { RecordType, UserRecord } from '@sumbi/models/records';
 import { useAppStore, useFormatter, type IconName } from '../common';
 
 export const RECORD_ICONS: Record<RecordType, IconName> = {
-  profile: 'account-outline',
-  favorite: 'heart-outline',
-  review: 'star-outline',
-  seenSpecies: 'fish',
-  achievementUnlock: 'trophy-outline',
-  mySpot: 'map-marker-outline',
   diveLog: 'book-open-page-variant-outline',
   mediaItem: 'image-outline',
+  mySpot: 'map-marker-outline',
+  review: 'star-outline',
+  favorite: 'heart-outline',
+  seenSpecies: 'fish',
+  achievementUnlock: 'trophy-outline',
+  profile: 'account-outline',
 };
+
+export const RECORD_TYPES_IN_DISPLAY_ORDER = Object.keys(
+  RECORD_ICONS,
+) as RecordType[];
 
 /** Returns a function that names a record, or returns undefined if no name is known. */
 export function useRecordName() {
