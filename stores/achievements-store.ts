@@ -23,6 +23,8 @@ export interface AchievementsState {
   dismissAnnouncement(): void;
   /** Saves the due unlocks now and after every change, until the returned function is called. */
   startUnlocking(): Unsubscribe;
+  /** For a long series of saves. The returned function resumes, and announces their unlocks together. */
+  pauseUnlocking(): () => void;
 }
 
 /** False on a phone that only received the records: the phone that saved them announces their unlocks. */
@@ -46,11 +48,14 @@ export function createAchievementsStore({
   catalogStore: StoreApi<CatalogState>;
   deviceServices: Pick<DeviceServices, 'triggerSuccessHaptic' | 'reportError'>;
 }) {
+  let isPaused = false;
+
   const store = createStore<AchievementsState>()(() => ({
     progressList: computeProgress(),
     announcedIds: [],
     dismissAnnouncement,
     startUnlocking,
+    pauseUnlocking,
   }));
 
   function computeProgress(): AchievementProgress[] {
@@ -78,6 +83,9 @@ export function createAchievementsStore({
 
   /** Unlocks that follow while the toast is open join it. */
   function announceUnlocks(ids: string[]): void {
+    if (ids.length === 0) {
+      return;
+    }
     const { announcedIds } = store.getState();
     store.setState({ announcedIds: [...announcedIds, ...ids] });
     if (announcedIds.length === 0) {
@@ -85,7 +93,8 @@ export function createAchievementsStore({
     }
   }
 
-  function saveDueUnlocks(): void {
+  /** Returns the ids of the achievements that it unlocked. */
+  function saveDueUnlocks(): string[] {
     const state = recordsStore.getState();
     const dueIds = store
       .getState()
@@ -93,31 +102,44 @@ export function createAchievementsStore({
       .map(({ achievement }) => achievement.id)
       .filter(id => !isRejected(state, id));
     // Until a pull completes, the phone can lack unlocks that the server has.
-    if (dueIds.length === 0 || state.lastSyncedAt === null) {
-      return;
+    if (isPaused || dueIds.length === 0 || state.lastSyncedAt === null) {
+      return [];
     }
     try {
       state.saveRecords(
         'achievementUnlock',
         dueIds.map(achievementId => ({ achievementId })),
       );
+      return dueIds;
     } catch (error) {
       // The save that triggered this one succeeded, so it must not throw. The next change retries.
       reportError(error);
-      return;
+      return [];
     }
-    if (hasLocalChanges(state)) {
-      announceUnlocks(dueIds);
+  }
+
+  function handleChange(): void {
+    const unlockedIds = saveDueUnlocks();
+    if (hasLocalChanges(recordsStore.getState())) {
+      announceUnlocks(unlockedIds);
     }
   }
 
   function startUnlocking(): Unsubscribe {
-    saveDueUnlocks();
+    handleChange();
     const stopFunctions = [
-      recordsStore.subscribe(saveDueUnlocks),
-      catalogStore.subscribe(saveDueUnlocks),
+      recordsStore.subscribe(handleChange),
+      catalogStore.subscribe(handleChange),
     ];
     return () => stopFunctions.forEach(stop => stop());
+  }
+
+  function pauseUnlocking(): () => void {
+    isPaused = true;
+    return () => {
+      isPaused = false;
+      announceUnlocks(saveDueUnlocks());
+    };
   }
 
   // These listeners subscribe first, so `saveDueUnlocks` reads current progress.

@@ -73,9 +73,15 @@ export function listFirstSightings(collection: Collection): CollectionEntry[] {
   return orderBy([...collection.values()], ['firstSeenAt'], ['desc']);
 }
 
-export function countCollectedSpecies(
+export function getCollectionProgress(
   species: readonly Species[],
   collection: Collection,
-): number {
-  return species.filter(({ id }) => collection.has(id)).length;
+) {
+  const totalCount = species.length;
+  const collectedCount = species.filter(({ id }) => collection.has(id)).length;
+  return {
+    collectedCount,
+    totalCount,
+    fraction: totalCount === 0 ? 0 : collectedCount / totalCount,
+  };
 }

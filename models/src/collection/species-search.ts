@@ -1,4 +1,4 @@
-import type { Species } from '../catalog';
+import type { Species, SpeciesCategory } from '../catalog';
 import { createSearchIndex, type SearchIndex } from '../search';
 
 export function createSpeciesSearchIndex(
@@ -8,4 +8,14 @@ export function createSpeciesSearchIndex(
     Object.values(names),
     [scientificName, ...aliases],
   ]);
+}
+
+/** A null `category` keeps every species. */
+export function filterByCategory(
+  species: readonly Species[],
+  category: SpeciesCategory | null,
+): Species[] {
+  return species.filter(
+    item => category === null || item.category === category,
+  );
 }

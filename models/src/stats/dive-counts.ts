@@ -49,12 +49,10 @@ export function countDivesByRecentMonth(
   }));
 }
 
-/** Counts every year from the oldest dive to the newest, including those without dives. */
+/** Counts the years that have dives, newest first. */
 export function countDivesByYear(dives: readonly NumberedDive[]) {
   const counts = countBy(dives, ({ log }) => getYear(log.dateTime));
-  const years = Object.keys(counts).map(Number);
-  return range(Math.min(...years), Math.max(...years) + 1).map(year => ({
-    year: String(year),
-    diveCount: counts[year] ?? 0,
-  }));
+  return Object.entries(counts)
+    .map(([year, diveCount]) => ({ year, diveCount }))
+    .sort((a, b) => Number(b.year) - Number(a.year));
 }

@@ -1,5 +1,5 @@
-import { compact, maxBy, meanBy, minBy } from 'es-toolkit';
-import type { Activity } from '../catalog';
+import { compact, maxBy, meanBy, minBy, uniq } from 'es-toolkit';
+import { ACTIVITIES, type Activity } from '../catalog';
 import { getDate, getYear, type NumberedDive } from '../logbook';
 
 /** Null selects every year or activity. */
@@ -17,6 +17,31 @@ export function filterDives(
       (year === null || getYear(log.dateTime) === year) &&
       (activity === null || log.activity === activity),
   );
+}
+
+/**
+ * Lists the years that have dives, newest first, and the activities of the selected year.
+ * `filter` is `selection` without the values that are not listed, so it always matches a dive.
+ */
+export function resolveStatsFilter(
+  dives: readonly NumberedDive[],
+  selection: StatsFilter,
+) {
+  const years = uniq(dives.map(({ log }) => getYear(log.dateTime)))
+    .sort()
+    .reverse();
+  const year = years.find(option => option === selection.year) ?? null;
+  const divesOfYear = filterDives(dives, { year, activity: null });
+  const activities = ACTIVITIES.filter(option =>
+    divesOfYear.some(({ log }) => log.activity === option),
+  );
+  const activity =
+    activities.find(option => option === selection.activity) ?? null;
+  return { filter: { year, activity }, years, activities };
+}
+
+export function countLoggedSpecies(dives: readonly NumberedDive[]): number {
+  return new Set(dives.flatMap(({ log }) => log.speciesIds)).size;
 }
 
 export function countCountries(dives: readonly NumberedDive[]): number {

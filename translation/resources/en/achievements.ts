@@ -40,5 +40,6 @@ export const achievements = {
   toast: {
     single: 'Achievement unlocked',
     several: '{{unlockedCount, number}} achievements unlocked',
+    dismiss: 'Dismiss',
   },
 };

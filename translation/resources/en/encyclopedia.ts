@@ -10,8 +10,6 @@ export const encyclopedia = {
     coral: 'Corals',
     other: 'Other life',
   },
-  speciesCount_one: '{{count, number}} species',
-  speciesCount_other: '{{count, number}} species',
   collectedSpecies: '{{name}}, collected',
   uncollectedSpecies: '{{name}}, not collected',
   progress: '{{collectedCount, number}} of {{totalCount, number}} collected',
@@ -39,7 +37,6 @@ export const encyclopedia = {
   maxSize: 'Up to {{size}}',
   range: 'Range',
   rangeSeparator: ', ',
-  names: 'Names',
   realms: {
     arctic: 'Arctic',
     temperateNorthernAtlantic: 'Temperate North Atlantic',
@@ -87,13 +84,12 @@ export const encyclopedia = {
   collection: {
     title: 'Collection',
     sightings: 'First sightings',
-    diveCount_one: '{{count, number}} dive',
-    diveCount_other: '{{count, number}} dives',
     empty: {
       title: 'Start your collection',
       message:
         'Add the species you saw to a dive, or mark them as seen in the encyclopedia.',
-      action: 'Open the encyclopedia',
     },
+    seeAll: 'All sightings',
   },
+  open: 'Open the encyclopedia',
 };

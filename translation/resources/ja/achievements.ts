@@ -37,5 +37,6 @@ export const achievements: Translation<typeof english> = {
   toast: {
     single: '実績を達成しました',
     several: '{{unlockedCount, number}}個の実績を達成しました',
+    dismiss: '通知を閉じる',
   },
 };

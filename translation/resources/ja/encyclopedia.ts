@@ -13,7 +13,6 @@ export const encyclopedia: Translation<typeof english> = {
     coral: 'サンゴ',
     other: 'その他の生きもの',
   },
-  speciesCount_other: '{{count, number}}種',
   collectedSpecies: '{{name}}、収集済み',
   uncollectedSpecies: '{{name}}、未収集',
   progress: '{{totalCount, number}}種中{{collectedCount, number}}種を収集',
@@ -40,7 +39,6 @@ export const encyclopedia: Translation<typeof english> = {
   maxSize: '最大 {{size}}',
   range: '分布',
   rangeSeparator: '、',
-  names: '名前',
   realms: {
     arctic: '北極海',
     temperateNorthernAtlantic: '北大西洋の温帯域',
@@ -89,12 +87,12 @@ export const encyclopedia: Translation<typeof english> = {
   collection: {
     title: 'コレクション',
     sightings: '初めての出会い',
-    diveCount_other: '{{count, number}}本',
     empty: {
       title: 'コレクションを始めましょう',
       message:
         '出会った生きものをログに追加するか、図鑑で「見た」に登録してください。',
-      action: '図鑑を開く',
     },
+    seeAll: '一覧を見る',
   },
+  open: '図鑑を開く',
 };

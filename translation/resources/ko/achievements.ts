@@ -37,5 +37,6 @@ export const achievements: Translation<typeof english> = {
   toast: {
     single: '업적 달성',
     several: '업적 {{unlockedCount, number}}개 달성',
+    dismiss: '알림 닫기',
   },
 };

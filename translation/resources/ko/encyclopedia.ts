@@ -13,7 +13,6 @@ export const encyclopedia: Translation<typeof english> = {
     coral: '산호',
     other: '기타 생물',
   },
-  speciesCount_other: '{{count, number}}종',
   collectedSpecies: '{{name}}, 수집함',
   uncollectedSpecies: '{{name}}, 미수집',
   progress: '{{totalCount, number}}종 중 {{collectedCount, number}}종 수집',
@@ -40,7 +39,6 @@ export const encyclopedia: Translation<typeof english> = {
   maxSize: '최대 {{size}}',
   range: '분포',
   rangeSeparator: ', ',
-  names: '이름',
   realms: {
     arctic: '북극해',
     temperateNorthernAtlantic: '온대 북대서양',
@@ -87,12 +85,12 @@ export const encyclopedia: Translation<typeof english> = {
   collection: {
     title: '나의 컬렉션',
     sightings: '첫 만남 기록',
-    diveCount_other: '{{count, number}}회',
     empty: {
       title: '컬렉션을 시작해 보세요',
       message:
         '다이빙 로그에 만난 생물을 추가하거나 도감에서 본 생물로 표시하세요.',
-      action: '도감 열기',
     },
+    seeAll: '전체 보기',
   },
+  open: '도감 열기',
 };

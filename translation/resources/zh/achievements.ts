@@ -37,5 +37,6 @@ export const achievements: Translation<typeof english> = {
   toast: {
     single: '成就已解锁',
     several: '已解锁 {{unlockedCount, number}} 项成就',
+    dismiss: '关闭提示',
   },
 };

@@ -13,7 +13,6 @@ export const encyclopedia: Translation<typeof english> = {
     coral: '珊瑚',
     other: '其他生物',
   },
-  speciesCount_other: '{{count, number}} 种',
   collectedSpecies: '{{name}}，已收集',
   uncollectedSpecies: '{{name}}，未收集',
   progress: '已收集 {{collectedCount, number}} / {{totalCount, number}} 种',
@@ -40,7 +39,6 @@ export const encyclopedia: Translation<typeof english> = {
   maxSize: '最大 {{size}}',
   range: '分布',
   rangeSeparator: '、',
-  names: '名称',
   realms: {
     arctic: '北冰洋',
     temperateNorthernAtlantic: '温带北大西洋',
@@ -86,11 +84,11 @@ export const encyclopedia: Translation<typeof english> = {
   collection: {
     title: '我的收集',
     sightings: '首次遇见记录',
-    diveCount_other: '{{count, number}} 潜',
     empty: {
       title: '开始你的收集',
       message: '在潜水日志中添加遇见的生物，或在图鉴中标记为见过。',
-      action: '打开图鉴',
     },
+    seeAll: '全部记录',
   },
+  open: '打开图鉴',
 };
