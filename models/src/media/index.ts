@@ -1,0 +1,63 @@
+import { clamp } from 'es-toolkit';
+import { MAX_VIDEO_DURATION_S, type MediaItem } from '../records';
+
+export type MediaKind = MediaItem['kind'];
+
+export const MAX_FILE_SIZES_MB = { photo: 25, video: 300 };
+
+/** The MP4 and QuickTime containers, which both phone platforms can play. */
+export const VIDEO_MIME_TYPES = [
+  'video/mp4',
+  'video/quicktime',
+  'video/x-m4v',
+  'video/3gpp',
+];
+
+export interface MediaFileFacts {
+  mimeType: string;
+  sizeBytes: number;
+  /** Null for a photo. */
+  durationS: number | null;
+}
+
+export type MediaFileError =
+  | 'unsupportedFormat'
+  | 'videoTooLong'
+  | `${MediaKind}TooLarge`;
+
+export function getMaxSizeBytes(kind: MediaKind): number {
+  return MAX_FILE_SIZES_MB[kind] * 1024 * 1024;
+}
+
+export function getMediaKind(mimeType: string): MediaKind {
+  return mimeType.startsWith('image/') ? 'photo' : 'video';
+}
+
+/** Compares whole seconds, because a camera that stops at the limit records a few frames more. */
+export function isVideoTooLong(durationS: number): boolean {
+  return Math.floor(durationS) > MAX_VIDEO_DURATION_S;
+}
+
+/** Checks a file from the picker. Every image type passes, because the picker converts it. */
+export function findMediaFileError({
+  mimeType,
+  sizeBytes,
+  durationS,
+}: MediaFileFacts): MediaFileError | null {
+  const kind = getMediaKind(mimeType);
+  if (
+    sizeBytes === 0 ||
+    (kind === 'video' && !VIDEO_MIME_TYPES.includes(mimeType))
+  ) {
+    return 'unsupportedFormat';
+  }
+  if (durationS !== null && isVideoTooLong(durationS)) {
+    return 'videoTooLong';
+  }
+  return sizeBytes > getMaxSizeBytes(kind) ? `${kind}TooLarge` : null;
+}
+
+/** Returns the `durationS` of a media item: the accepted excess over the limit is dropped. */
+export function clampDuration(durationS: number | null): number | null {
+  return durationS === null ? null : clamp(durationS, 0, MAX_VIDEO_DURATION_S);
+}

@@ -1,0 +1,86 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from '../clock';
+import { getFileKeys, type MediaStore } from './media-store';
+import {
+  claimPendingDeletion,
+  removePendingDeletion,
+  type PendingDeletion,
+} from './queries';
+import { removeStagedFiles } from './staging';
+
+const CYCLE_INTERVAL_MS = 5000;
+/** Longer than the HTTP server's idle timeout, so that no instance is still writing such a file. */
+const MAX_STAGED_FILE_AGE_MS = 5 * 60_000;
+/** Longer than the HTTP server's request timeout, so that no upload of the item is still running. */
+const DELETION_REPEAT_DELAY_MS = 2 * 60 * 60_000;
+
+/** Removes the files of deleted items, and the staged files that a crashed instance left. */
+export function createMediaCleaner({
+  pool,
+  clock,
+  logger,
+  mediaStore,
+}: {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  mediaStore: MediaStore;
+}) {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  let loop: Promise<void> | undefined;
+
+  function getPastTime(ageMs: number): Date {
+    return new Date(clock.now().getTime() - ageMs);
+  }
+
+  async function deleteFiles(deletion: PendingDeletion): Promise<void> {
+    const keys = getFileKeys(deletion.ownerId, deletion.mediaId);
+    await mediaStore.deleteFile(keys.content);
+    await mediaStore.deleteFile(keys.thumbnail);
+    // An upload in progress can store its files after the first attempt.
+    if (!deletion.isFirstAttempt) {
+      await removePendingDeletion(pool, deletion);
+    }
+  }
+
+  async function removeUnusedFiles(): Promise<void> {
+    await removeStagedFiles(
+      mediaStore.stagingDirectory,
+      getPastTime(MAX_STAGED_FILE_AGE_MS),
+    );
+    while (!signal.aborted) {
+      const deletion = await claimPendingDeletion(pool, {
+        now: clock.now(),
+        cutoffTime: getPastTime(DELETION_REPEAT_DELAY_MS),
+      });
+      if (!deletion) {
+        return;
+      }
+      await deleteFiles(deletion);
+    }
+  }
+
+  async function runLoop(): Promise<void> {
+    while (!signal.aborted) {
+      await removeUnusedFiles().catch(error =>
+        logger.error({ err: error }, 'Media cleanup failed'),
+      );
+      await delay(CYCLE_INTERVAL_MS, undefined, { signal }).catch(noop);
+    }
+  }
+
+  return {
+    removeUnusedFiles,
+    startLoop(): void {
+      loop ??= runLoop();
+    },
+    async stopLoop(): Promise<void> {
+      stopController.abort();
+      await loop;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './local-files';
+export * from './media-draft';
+export type * from './media-services';
+export * from './upload-status';
+export * from './uploader';
