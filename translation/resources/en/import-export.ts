@@ -1,1 +1,167 @@
-export const importExport = {};
+export const importExport = {
+  title: 'Import and export',
+  unknownSpot: 'Unknown spot',
+  syncIncomplete: 'Your logbook hasn’t finished downloading to this phone yet.',
+  lastImport_one: '{{count, number}} dive imported',
+  lastImport_other: '{{count, number}} dives imported',
+  import: {
+    title: 'Bring your old logbook',
+    message:
+      'Export your dives from another app, your dive computer’s software or a spreadsheet, then choose the file. You see a preview before anything is saved.',
+    chooseFile: 'Choose a file',
+  },
+  fileErrors: {
+    tooLarge:
+      'This file is larger than {{maxSizeMb}} MB. Export your dives in several smaller files.',
+    notUtf8:
+      'This file isn’t UTF-8 text. In a spreadsheet, choose Save As and then “CSV UTF-8”. In a dive app, export as UDDF.',
+    unsupportedFormat:
+      'This doesn’t look like a logbook. Choose a UDDF, Subsurface or CSV file.',
+    malformed:
+      'This file is cut off or damaged near row {{row}}, so nothing was imported. Export it again.',
+    noDives: 'There are no dives in this file. Choose another one.',
+    tooManyDives:
+      'A logbook holds up to {{maxCount, number}} dives, and this file would exceed that. Export fewer dives.',
+  },
+  progress: {
+    reading: 'Reading your logbook…',
+    saving: 'Saving your dives…',
+  },
+  columns: {
+    title: 'Check your table',
+    section: 'Columns',
+    hint: 'Tap a column to change what it holds.',
+    untitled: 'Column {{number}}',
+    ignored: 'Not imported',
+    missing: 'Choose the column for “{{field}}”.',
+    unanswered_one: 'Answer {{count}} question to continue.',
+    unanswered_other: 'Answer {{count}} questions to continue.',
+    continue: 'Preview dives',
+  },
+  questions: {
+    dateOrder: 'Which day is “{{example}}”?',
+    depth: 'Which unit is a depth or visibility of “{{example}}” in?',
+    temperature: 'Which unit is a temperature of “{{example}}” in?',
+    weight: 'Which unit is a weight of “{{example}}” in?',
+    pressure: 'Which unit is a pressure of “{{example}}” in?',
+    duration: 'Which unit is a dive time of “{{example}}” in?',
+    clockDuration: 'What is the first number in a dive time of “{{example}}”?',
+  },
+  answers: {
+    DMY: 'Day first',
+    MDY: 'Month first',
+    YMD: 'Year first',
+    h: 'Hours',
+    min: 'Minutes',
+    s: 'Seconds',
+  },
+  fields: {
+    date: 'Date',
+    time: 'Start time',
+    endTime: 'End time',
+    dateTime: 'Date and time',
+    spotName: 'Spot',
+    location: 'Location',
+    country: 'Country or region',
+    maxDepthM: 'Max depth',
+    avgDepthM: 'Average depth',
+    durationMin: 'Dive time',
+    waterTempC: 'Water temperature',
+    visibilityM: 'Visibility',
+    activity: 'Activity',
+    buddy: 'Buddy',
+    notes: 'Notes',
+    suit: 'Suit',
+    weightsKg: 'Weights',
+    tankL: 'Tank',
+    startPressureBar: 'Start pressure',
+    endPressureBar: 'End pressure',
+    oxygenPercent: 'Oxygen',
+    gear: 'Gear',
+    coordinates: 'Coordinates',
+    lat: 'Latitude',
+    lon: 'Longitude',
+    spotId: 'Spot in Sumbi',
+    speciesIds: 'Marine life',
+    depthProfile: 'Depth profile',
+    createdAt: 'First logged',
+    updatedAt: 'Last edited',
+  },
+  preview: {
+    title: 'Ready to import',
+    nothingNew: 'Nothing new to import',
+    row: 'Row',
+    mySpot: 'My Spot',
+    newDives: {
+      label: 'New',
+      hint: 'You can undo this import afterwards.',
+      empty: 'This file adds no dives to your logbook.',
+    },
+    duplicates: {
+      label: 'Duplicates',
+      hint: 'These are already in your logbook and stay as they are.',
+      empty: 'None of these dives is in your logbook yet.',
+    },
+    errors: {
+      label: 'Problems',
+      hint: 'To keep these, go back, correct the file and choose it again.',
+      empty: 'Every entry could be read.',
+    },
+    newSpots_one:
+      '{{count, number}} site is added to My Spots, where you can rename it.',
+    newSpots_other:
+      '{{count, number}} sites are added to My Spots, where you can rename them.',
+    save_one: 'Import {{count, number}} dive',
+    save_other: 'Import {{count, number}} dives',
+  },
+  reasons: {
+    invalid: '{{field}}: can’t be read',
+    required: '{{field}}: missing',
+    tooSmall: '{{field}}: too low',
+    tooLarge: '{{field}}: too high',
+    tooLong: '{{field}}: too long',
+    futureDate: 'The date is in the future',
+    exceedsMaxDepth: 'Average depth is deeper than max depth',
+    exceedsStartPressure: 'End pressure is above start pressure',
+    extraCells: 'The row has more cells than the header',
+    missingCells: 'The file is cut off in this row',
+  },
+  outcomes: {
+    skipped: 'This row is skipped.',
+    omitted: 'The dive is imported without this value.',
+    shortened: 'The dive is imported with the text shortened.',
+  },
+  undo: {
+    action: 'Undo',
+    title: 'Undo this import?',
+    message:
+      'The imported dives are removed, with the My Spots that only they use. Your other dives stay.',
+    changed_one:
+      'You have edited {{count, number}} of these dives or added photos or videos to it.',
+    changed_other:
+      'You have edited {{count, number}} of these dives or added photos or videos to them.',
+    remove_one: 'Remove {{count, number}} dive',
+    remove_other: 'Remove {{count, number}} dives',
+    removeUnchanged_one: 'Remove {{count, number}} unchanged dive',
+    removeUnchanged_other: 'Remove {{count, number}} unchanged dives',
+    removeAll: 'Remove all, with my changes',
+    done_one: '{{count, number}} dive removed',
+    done_other: '{{count, number}} dives removed',
+  },
+  export: {
+    title: 'Take it with you',
+    offer: 'Keep a copy of your logbook',
+    message_one: 'Save your dive in a file. Photos and videos aren’t included.',
+    message_other:
+      'Save all {{count, number}} dives in one file. Photos and videos aren’t included.',
+    empty: 'Once you have logged a dive, you can export your logbook here.',
+    uddf: {
+      action: 'Export as UDDF',
+      hint: 'For other dive apps',
+    },
+    csv: {
+      action: 'Export as CSV',
+      hint: 'For spreadsheets',
+    },
+  },
+};

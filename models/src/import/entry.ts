@@ -1,0 +1,203 @@
+import { getFieldErrors } from '../api';
+import type { Position } from '../geo';
+import {
+  diveLogSchema,
+  MAX_GEAR_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_RECORD_COUNT,
+  type DiveLog,
+} from '../records';
+import { ImportFileError } from './file-error';
+import { mapInSteps, type Task } from './task';
+
+/** Bounds the memory of a file with very short entries. It allows for duplicates and unreadable rows. */
+const MAX_ENTRY_COUNT = 10 * MAX_RECORD_COUNT;
+
+/** Valid values for the fields that are set when a dive is saved, so that the log schema can check the others. */
+const UNSAVED_LOG = {
+  id: '00000000-0000-4000-8000-000000000000',
+  spotId: 'unmatched',
+  spotKind: 'mine',
+  spotName: 'unmatched',
+  countryCode: null,
+  createdAt: '2000-01-01T00:00:00.000Z',
+  updatedAt: '2000-01-01T00:00:00.000Z',
+} satisfies Partial<DiveLog>;
+
+export type DiveFields = Omit<DiveLog, keyof typeof UNSAVED_LOG>;
+type DiveField = keyof DiveFields;
+
+const REQUIRED_FIELDS: DiveField[] = ['dateTime', 'maxDepthM', 'durationMin'];
+
+const MAX_TEXT_LENGTHS: Partial<Record<DiveField, number>> = {
+  suit: MAX_NAME_LENGTH,
+  buddy: MAX_NAME_LENGTH,
+  gear: MAX_GEAR_LENGTH,
+  notes: MAX_NOTES_LENGTH,
+};
+
+export interface ImportedSite {
+  name?: string;
+  /** The region or country, as written. */
+  location?: string;
+  position?: Position;
+}
+
+/** The fields that only Sumbi's own export has. */
+export type ExportedIdentity = Partial<
+  Pick<DiveLog, 'spotId' | 'countryCode' | 'createdAt' | 'updatedAt'>
+>;
+
+export interface ImportedDive {
+  /** The XML line or CSV row, from 1. */
+  row: number;
+  fields: DiveFields;
+  site: ImportedSite;
+  identity?: ExportedIdentity;
+}
+
+/** A dive as its file describes it, before validation. An unreadable number is NaN. */
+export interface DiveEntry extends Omit<ImportedDive, 'fields'> {
+  fields: Partial<DiveFields>;
+  /** The cells from which the fields were converted, for error messages. */
+  sourceTexts?: Partial<Record<DiveField, string>>;
+}
+
+export interface EntryError {
+  row: number;
+  /** A code of `getFieldErrors`, or `extraCells` or `missingCells` without a `field`. */
+  code: string;
+  field?: DiveField;
+  value?: string;
+  /** False if the dive is imported without the value, or with its text shortened. */
+  isDiveSkipped: boolean;
+}
+
+export interface ParsedLogbook {
+  dives: ImportedDive[];
+  errors: EntryError[];
+}
+
+export function checkEntryCount(entryCount: number): void {
+  if (entryCount > MAX_ENTRY_COUNT) {
+    throw new ImportFileError(
+      'tooManyDives',
+      `The file has more than ${MAX_ENTRY_COUNT} entries.`,
+    );
+  }
+}
+
+/** Composes accents, which macOS stores separately, and removes NUL padding. Blank text becomes undefined. */
+export function cleanText(text: string | undefined): string | undefined {
+  return text?.normalize('NFC').replaceAll('\0', '').trim() || undefined;
+}
+
+/** Never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
+}
+
+/** Returns undefined for invalid coordinates and for 0,0, which programs write for an unknown position. */
+export function createPosition(lat = NaN, lon = NaN): Position | undefined {
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isInRange && (lat !== 0 || lon !== 0) ? { lat, lon } : undefined;
+}
+
+/** Rounds to whole minutes. A free dive of a few seconds counts as one minute. */
+export function roundDurationMin(durationMin: number): number {
+  return durationMin > 0 ? Math.max(1, Math.round(durationMin)) : durationMin;
+}
+
+/** Ignores a value that a spreadsheet has reformatted: the dive then gets a new one. */
+export function parseIdentity(
+  texts: Partial<Record<keyof ExportedIdentity, string>>,
+): ExportedIdentity {
+  const { shape } = diveLogSchema;
+  return {
+    spotId: shape.spotId.safeParse(texts.spotId).data,
+    countryCode: shape.countryCode.safeParse(texts.countryCode).data,
+    createdAt: shape.createdAt.safeParse(texts.createdAt).data,
+    updatedAt: shape.updatedAt.safeParse(texts.updatedAt).data,
+  };
+}
+
+function pickDiveFields(log: DiveLog): DiveFields {
+  return {
+    dateTime: log.dateTime,
+    activity: log.activity,
+    maxDepthM: log.maxDepthM,
+    avgDepthM: log.avgDepthM,
+    durationMin: log.durationMin,
+    waterTempC: log.waterTempC,
+    visibilityM: log.visibilityM,
+    suit: log.suit,
+    tankL: log.tankL,
+    weightsKg: log.weightsKg,
+    startPressureBar: log.startPressureBar,
+    endPressureBar: log.endPressureBar,
+    oxygenPercent: log.oxygenPercent,
+    gear: log.gear,
+    buddy: log.buddy,
+    notes: log.notes,
+    speciesIds: log.speciesIds,
+    depthProfile: log.depthProfile,
+  };
+}
+
+/** An invalid required field skips the dive. Any other invalid field is removed or shortened. */
+function validateEntry(entry: DiveEntry): ParsedLogbook {
+  const { row, fields, site, identity, sourceTexts } = entry;
+  const result = diveLogSchema.safeParse(
+    Object.assign({}, UNSAVED_LOG, fields),
+  );
+  if (result.success) {
+    const dive = { row, fields: pickDiveFields(result.data), site, identity };
+    return { dives: [dive], errors: [] };
+  }
+
+  const errors = Object.entries(getFieldErrors(result.error)).map(
+    ([path, code]) => {
+      const field = path.split('.')[0] as DiveField;
+      const isMissing = fields[field] === undefined;
+      return {
+        row,
+        code: isMissing ? 'required' : code,
+        field,
+        value: sourceTexts?.[field],
+        isDiveSkipped: REQUIRED_FIELDS.includes(field),
+      };
+    },
+  );
+  const requiredFieldError = errors.find(error => error.isDiveSkipped);
+  if (requiredFieldError) {
+    return { dives: [], errors: [requiredFieldError] };
+  }
+
+  const corrections = errors.map(({ field, code }) => [
+    field,
+    code === 'tooLong'
+      ? truncateText(String(fields[field]), MAX_TEXT_LENGTHS[field] ?? 0)
+      : undefined,
+  ]);
+  const corrected = validateEntry({
+    ...entry,
+    fields: { ...fields, ...Object.fromEntries(corrections) },
+  });
+  return { dives: corrected.dives, errors: [...errors, ...corrected.errors] };
+}
+
+export function* validateEntries(
+  entries: (DiveEntry | EntryError)[],
+): Task<ParsedLogbook> {
+  if (entries.length === 0) {
+    throw new ImportFileError('noDives', 'The file contains no dives.');
+  }
+  const results = yield* mapInSteps(entries, entry =>
+    'fields' in entry ? validateEntry(entry) : { dives: [], errors: [entry] },
+  );
+  return {
+    dives: results.flatMap(result => result.dives),
+    errors: results.flatMap(result => result.errors),
+  };
+}

@@ -1,0 +1,147 @@
+import { compact, isNotNil, minBy, round, sum } from 'es-toolkit';
+import { AIR_OXYGEN_PERCENT } from '../../logbook';
+import { parseDateTime } from '../dates';
+import {
+  cleanText,
+  createPosition,
+  type DiveEntry,
+  type ImportedSite,
+} from '../entry';
+import { deriveProfileFields } from '../samples';
+import {
+  findChild,
+  getChildText,
+  listChildren,
+  type XmlElement,
+  type XmlFormat,
+} from './element';
+
+/** Subsurface always writes metric values, such as "45.91 m". Any other unit gives NaN. */
+function parseValue(text: string | undefined, unit: string) {
+  return text ? Number(text.replace(unit, '')) : undefined;
+}
+
+/** Parses "66:50 min". */
+function parseSeconds(text: string | undefined): number | undefined {
+  if (!text) {
+    return undefined;
+  }
+  const match = /^(\d+)(?::(\d\d))?\s*(?:min)?$/.exec(text);
+  return match ? Number(match[1]) * 60 + Number(match[2] ?? 0) : NaN;
+}
+
+function readSite(name: string | undefined, gps = ''): ImportedSite {
+  const [lat, lon] = gps
+    .trim()
+    .split(/[\s,]+/)
+    .map(Number);
+  return { name: cleanText(name), position: createPosition(lat, lon) };
+}
+
+function readWaterTempC(dive: XmlElement, computer: XmlElement) {
+  // <divetemperature> is the user's correction of the computer's reading.
+  const statedText =
+    findChild(dive, 'divetemperature')?.attributes.water ??
+    findChild(computer, 'temperature')?.attributes.water;
+  return (
+    parseValue(statedText, 'C') ??
+    minBy(
+      listChildren(computer, 'sample')
+        .map(sample => parseValue(sample.attributes.temp, 'C'))
+        .filter(isNotNil),
+      Number,
+    )
+  );
+}
+
+function readWeightsKg(dive: XmlElement): number | undefined {
+  const weights = listChildren(dive, 'weightsystem')
+    .map(system => parseValue(system.attributes.weight, 'kg'))
+    .filter(isNotNil);
+  return weights.length > 0 ? round(sum(weights), 3) : undefined;
+}
+
+function readFields(dive: XmlElement): DiveEntry['fields'] {
+  const { date, time, duration } = dive.attributes;
+  // Old files have the computer's elements directly in <dive>.
+  const computer = findChild(dive, 'divecomputer') ?? dive;
+  const depth = findChild(computer, 'depth')?.attributes;
+  const samples = listChildren(computer, 'sample');
+  // A rebreather's oxygen cylinder is not its breathing gas.
+  const cylinder = listChildren(dive, 'cylinder').find(
+    ({ attributes }) => attributes.use !== 'oxygen',
+  )?.attributes;
+  const pressures = compact(
+    samples.map(
+      ({ attributes }) => attributes.pressure ?? attributes.pressure0,
+    ),
+  );
+  const { maxDepthM, durationMin, depthProfile } = deriveProfileFields(
+    samples.map(({ attributes }) => ({
+      timeS: parseSeconds(attributes.time),
+      depthM: parseValue(attributes.depth, 'm'),
+    })),
+    {
+      maxDepthM: parseValue(depth?.max, 'm'),
+      durationS: parseSeconds(duration),
+    },
+  );
+
+  // The visibility attribute is a rating from 1 to 5, not a distance, so it is not read.
+  return {
+    dateTime: date && parseDateTime(date, time),
+    activity: computer.attributes.dctype === 'Freedive' ? 'skin' : 'scuba',
+    maxDepthM,
+    avgDepthM: parseValue(depth?.mean, 'm'),
+    durationMin,
+    waterTempC: readWaterTempC(dive, computer),
+    suit: getChildText(dive, 'suit'),
+    tankL: parseValue(cylinder?.size, 'l'),
+    weightsKg: readWeightsKg(dive),
+    startPressureBar: parseValue(cylinder?.start ?? pressures[0], 'bar'),
+    endPressureBar: parseValue(cylinder?.end ?? pressures.at(-1), 'bar'),
+    oxygenPercent:
+      cylinder && (parseValue(cylinder.o2, '%') ?? AIR_OXYGEN_PERCENT),
+    buddy: getChildText(dive, 'buddy'),
+    notes: getChildText(dive, 'notes'),
+    depthProfile,
+  };
+}
+
+export function createSubsurfaceFormat(): XmlFormat {
+  const sitesById = new Map<string | undefined, ImportedSite>();
+  const dives: { entry: DiveEntry; siteId?: string }[] = [];
+
+  return {
+    elementNames: ['site', 'dive'],
+
+    readElement(element) {
+      const { attributes } = element;
+      if (element.name === 'dive') {
+        // Format 2 has the site inline.
+        const location = findChild(element, 'location');
+        dives.push({
+          entry: {
+            row: element.line,
+            fields: readFields(element),
+            site: location
+              ? readSite(location.text, location.attributes.gps)
+              : {},
+          },
+          siteId: attributes.divesiteid?.trim(),
+        });
+      } else if (attributes.uuid) {
+        sitesById.set(
+          attributes.uuid.trim(),
+          readSite(attributes.name, attributes.gps),
+        );
+      }
+    },
+
+    listEntries: () =>
+      dives.map(({ entry, siteId }) => ({
+        ...entry,
+        site: sitesById.get(siteId) ?? entry.site,
+      })),
+  };
+}
