@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type { Pool } from 'pg';
 import { createApp } from '../server/src/app';
 import { systemClock as clock } from '../server/src/clock';
@@ -6,13 +7,18 @@ import type { Config } from '../server/src/config';
 import { startHttpServer } from '../server/src/http/listen';
 import { createLogger } from '../server/src/logger';
 import { createSmtpMailer, type Mail } from '../server/src/mail/mailer';
+import { createMediaCleaner } from '../server/src/media/cleaner';
+import { createMediaStore } from '../server/src/media/configured-store';
 import { createChatCompletionsScorer } from '../server/src/scoring/chat-completions';
 import { createOpenMeteoProvider } from '../server/src/weather/open-meteo';
 import { createSampleData } from './sample-data';
+import { createSamplePhotos } from './sample-photos';
 import { createMemoryMailer } from './stand-ins/mailer';
 import { sampleScorer } from './stand-ins/scorer';
 import { createSampleWeatherProvider } from './stand-ins/weather-provider';
 import { createTestLogins } from './test-logins';
+
+const DEFAULT_MEDIA_DIRECTORY = path.join(__dirname, '../.media');
 
 interface DevServerOptions {
   pool: Pool;
@@ -69,9 +75,16 @@ export async function startDevServer({
         from: config.MAIL_FROM ?? 'Sumbi <no-reply@sumbi.test>',
       })
     : memoryMailer;
+  const mediaStore = createMediaStore(
+    config.S3_BUCKET
+      ? config
+      : { MEDIA_DIRECTORY: DEFAULT_MEDIA_DIRECTORY, ...config },
+  );
+  const mediaCleaner = createMediaCleaner({ pool, clock, logger, mediaStore });
 
   await createTestLogins(pool);
   await createSampleData(pool);
+  await createSamplePhotos({ pool, mediaStore });
   if (!liveWeather) {
     // Sample weather is instant, so the first map already shows every score.
     await conditionsService.refreshDueSpots();
@@ -83,18 +96,22 @@ export async function startDevServer({
     logger,
     conditionsService,
     mailer,
+    mediaStore,
     trustedProxyCount: 0,
   });
   const server = await startHttpServer(app, { host, port });
   conditionsService.startBackgroundRefresh();
+  mediaCleaner.startLoop();
 
   return {
     url: `http://${host}:${server.port}`,
     pool,
     mailer: memoryMailer,
+    mediaStore,
     async close() {
       await server.close();
       await conditionsService.close();
+      await mediaCleaner.stopLoop();
     },
   };
 }

@@ -18,6 +18,7 @@ jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('./key-value-storage', () => ({ openKeyValueStorage: jest.fn() }));
 jest.mock('./locale', () => ({ getDeviceLocale: jest.fn() }));
 jest.mock('./location', () => ({ createLocationService: jest.fn() }));
+jest.mock('./media-services', () => ({ createMediaServices: jest.fn() }));
 jest.mock('./network', () => ({ subscribeToNetwork: jest.fn() }));
 jest.mock('./token-storage', () => ({ createTokenStorage: jest.fn() }));
 

@@ -10,6 +10,7 @@ import { subscribeToForeground } from './foreground';
 import { openKeyValueStorage } from './key-value-storage';
 import { getDeviceLocale } from './locale';
 import { createLocationService } from './location';
+import { createMediaServices } from './media-services';
 import { subscribeToNetwork } from './network';
 import { createTokenStorage } from './token-storage';
 
@@ -22,6 +23,7 @@ export async function createDeviceServices(
     keyValueStorage,
     tokenStorage: createTokenStorage(keyValueStorage),
     location: createLocationService(),
+    media: createMediaServices(),
     locale: getDeviceLocale(),
     appVersion: `${getVersion()} (${getBuildNumber()})`,
     subscribeToNetwork,

@@ -4,6 +4,7 @@ import { createNativeComponents } from './native-components';
 import { NativeMapView } from './NativeMapView';
 
 jest.mock('./NativeMapView', () => ({ NativeMapView: jest.fn() }));
+jest.mock('./NativeVideo', () => ({}));
 
 test('a build with a Maps key has a map', () => {
   expect(createNativeComponents('maps-key').MapView).toBe(NativeMapView);

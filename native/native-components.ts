@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import type { NativeComponents } from '../components/common/native-components';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMapView } from './NativeMapView';
+import { NativeVideoPlayer, NativeVideoPoster } from './NativeVideo';
 
 export function createNativeComponents(
   googleMapsApiKey: string | undefined,
@@ -11,5 +12,7 @@ export function createNativeComponents(
   return {
     DateTimePicker: NativeDateTimePicker,
     MapView: canShowMap ? NativeMapView : undefined,
+    VideoPlayer: NativeVideoPlayer,
+    VideoPoster: NativeVideoPoster,
   };
 }

@@ -1,6 +1,7 @@
 import type { Position } from '@sumbi/models/geo';
 import type { Language } from '@sumbi/models/language';
 import type { AxiosInstance } from 'axios';
+import type { MediaServices } from './media';
 
 export type Unsubscribe = () => void;
 
@@ -57,6 +58,7 @@ export interface DeviceServices {
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;
   location: LocationService;
+  media: MediaServices;
   locale: DeviceLocale;
   /** Version and build number, such as "1.0.0 (1)". */
   appVersion: string;

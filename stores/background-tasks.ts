@@ -64,6 +64,8 @@ export function startBackgroundTasks(
     () => timers.forEach(clearInterval),
     stores.records.subscribe(handleRecordsChange),
     stores.records.getState().startSync(),
+    stores.media.getState().startFileTracking(),
+    stores.uploads.getState().startUploads(),
     stores.achievements.getState().startUnlocking(),
     deviceServices.subscribeToForeground(refreshStores),
     deviceServices.subscribeToNetwork(network => {

@@ -8,6 +8,7 @@ import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
 import { createExploreStore } from './explore-store';
 import { createLocationStore } from './location-store';
+import { createMediaStore } from './media-store';
 import { createMySpotConditionsStore } from './my-spot-conditions-store';
 import { linkProfileSettings } from './profile-settings';
 import { createRatingsStore } from './ratings-store';
@@ -16,6 +17,7 @@ import { createReviewsStore } from './reviews-store';
 import { createSettingsStore } from './settings-store';
 import { createSignInStore } from './sign-in-store';
 import { createToastStore } from './toast-store';
+import { createUploadsStore } from './uploads-store';
 
 /** Creates every store from device storage. Starts nothing: see `startBackgroundTasks`. */
 export function createStores(deviceServices: DeviceServices) {
@@ -35,9 +37,18 @@ export function createStores(deviceServices: DeviceServices) {
   const catalog = createCatalogStore({ storage, apiClient });
   const ratings = createRatingsStore({ storage, apiClient });
   linkProfileSettings(records, settings);
+  const device = createDeviceStore();
+  const media = createMediaStore({
+    storage,
+    accountStore: account,
+    recordsStore: records,
+    deviceServices,
+  });
 
   return {
     account,
+    device,
+    media,
     catalog,
     ratings,
     records,
@@ -48,7 +59,6 @@ export function createStores(deviceServices: DeviceServices) {
       deviceServices,
     }),
     conditions: createConditionsStore({ localStorage: storage, apiClient }),
-    device: createDeviceStore(),
     explore: createExploreStore({
       storage,
       reportError: deviceServices.reportError,
@@ -70,6 +80,15 @@ export function createStores(deviceServices: DeviceServices) {
     }),
     signIn: createSignInStore(),
     toast: createToastStore(),
+    uploads: createUploadsStore({
+      storage,
+      apiClient,
+      accountStore: account,
+      deviceStore: device,
+      mediaStore: media,
+      recordsStore: records,
+      deviceServices,
+    }),
   };
 }
 

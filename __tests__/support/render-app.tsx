@@ -3,6 +3,7 @@ import { App } from '../../App';
 import { createNavigationState } from '../../dev/navigation-state';
 import { TextDateTimePicker } from '../../dev/stand-ins/TextDateTimePicker';
 import { TestMapView } from './TestMapView';
+import { TestVideoPlayer } from './TestVideoPlayer';
 
 /**
  * Launches the app on `device`, optionally at a `route` such as
@@ -15,6 +16,8 @@ export async function renderApp(device, { route, nativeComponents } = {}) {
       nativeComponents={{
         MapView: TestMapView,
         DateTimePicker: TextDateTimePicker,
+        VideoPlayer: TestVideoPlayer,
+        VideoPoster: () => null,
         ...nativeComponents,
       }}
       initialNavigationState={route && createNavigationState(route)}

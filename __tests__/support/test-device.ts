@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import axios from 'axios/dist/node/axios.cjs';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createPlainTokenStorage } from '../../dev/stand-ins/token-storage';
+import { createTestMedia } from './test-media';
 
 /**
  * Creates an in-memory phone. Rendering the app twice with one device simulates a restart.
@@ -34,6 +35,8 @@ export function createTestDevice({
       positionRequestCount: 0,
       systemSettingsOpenCount: 0,
     },
+
+    media: createTestMedia(() => device.services.httpClient),
 
     setNetwork(changes) {
       network = { ...network, ...changes };
@@ -70,6 +73,7 @@ export function createTestDevice({
         return position ? { status: 'found', position } : { status: 'denied' };
       },
     },
+    media: device.media.services,
     locale: {
       language,
       countryCode: 'US',

@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createTemporaryDatabase } from '../../dev/database';
 import { createMemoryMailer } from '../../dev/stand-ins/mailer';
 import { createSampleWeatherProvider } from '../../dev/stand-ins/weather-provider';
@@ -5,6 +8,7 @@ import { createApp } from '../../server/src/app';
 import { createConditionsService } from '../../server/src/conditions/service';
 import { startHttpServer } from '../../server/src/http/listen';
 import { createLogger } from '../../server/src/logger';
+import { createDiskStore } from '../../server/src/media/disk-store';
 
 /** A running clock that a test can move. */
 export function createTestClock() {
@@ -18,6 +22,11 @@ export function createTestClock() {
       offsetMs += durationMs;
     },
   };
+}
+
+/** The directory is named after the database, so that its instances share it. */
+function getMediaDirectory(pool) {
+  return path.join(tmpdir(), new URL(pool.options.connectionString).pathname);
 }
 
 /** Starts one server instance on loopback, with stand-ins for the dependencies not in `overrides`. */
@@ -35,6 +44,7 @@ export async function startServerInstance(
     weatherProvider,
     logger: createLogger('error'),
     mailer: createMemoryMailer(),
+    mediaStore: createDiskStore(getMediaDirectory(pool)),
     trustedProxyCount: 0,
     ...overrides,
   };
@@ -64,6 +74,10 @@ export async function startTestServer(overrides = {}) {
     async close() {
       await instance.close();
       await database.drop();
+      await rm(getMediaDirectory(database.pool), {
+        recursive: true,
+        force: true,
+      });
     },
   };
 }

@@ -3,6 +3,7 @@ import type { MapRegion } from '@sumbi/models/map';
 import type { ComponentType, ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { DateTimePickerProps } from './DateTimeDialog';
+import type { VideoPlayerProps, VideoPosterProps } from './video-components';
 
 export interface MapMarker {
   /** Must change whenever `content` does: the native map keeps a bitmap of it. */
@@ -40,4 +41,6 @@ export interface NativeComponents {
   /** Undefined where no map can be shown: an Android build without a Maps key. */
   MapView: ComponentType<MapViewProps> | undefined;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  VideoPoster: ComponentType<VideoPosterProps>;
 }

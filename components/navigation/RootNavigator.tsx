@@ -21,6 +21,7 @@ import {
   MySpotsScreen,
   PositionPickerScreen,
 } from '../my-spots';
+import { MediaViewerScreen } from '../media';
 import { RecommendationsScreen } from '../recommendations';
 import {
   BlockedAuthorsScreen,
@@ -182,6 +183,11 @@ export function RootNavigator({
         <Stack.Screen
           name="SignIn"
           component={SignInScreen}
+          options={FULL_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="MediaViewer"
+          component={MediaViewerScreen}
           options={FULL_SCREEN_OPTIONS}
         />
       </Stack.Navigator>

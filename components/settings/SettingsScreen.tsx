@@ -14,6 +14,7 @@ import {
   useFormatter,
   useTrySave,
 } from '../common';
+import { WifiOnlyRow } from '../media';
 import type { ScreenProps } from '../navigation';
 import { PickerRow } from './PickerRow';
 import { SignOutRow } from './SignOutRow';
@@ -86,6 +87,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             title={t('sync.title')}
             onPress={() => navigation.navigate('Sync')}
           />
+          <WifiOnlyRow />
           <ListRow
             icon="account-cancel-outline"
             title={t('reviews.blocked.title')}

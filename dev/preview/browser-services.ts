@@ -9,6 +9,7 @@ import type {
   Unsubscribe,
 } from '../../services/device-services';
 import { createPlainTokenStorage } from '../stand-ins/token-storage';
+import { createBrowserMedia } from './browser-media';
 
 /** Naha, Okinawa. */
 const DEFAULT_POSITION = '26.2124,127.6792';
@@ -46,7 +47,7 @@ function createLocationStandIn(position: string): LocationService {
   };
 }
 
-/** The URL parameters `language` and `position` override the simulated device's defaults. */
+/** The URL parameters `language`, `position` and `camera` override the simulated device's defaults. */
 export function createBrowserServices(
   parameters: URLSearchParams,
 ): DeviceServices {
@@ -58,6 +59,7 @@ export function createBrowserServices(
     location: createLocationStandIn(
       parameters.get('position') ?? DEFAULT_POSITION,
     ),
+    media: createBrowserMedia(parameters.get('camera') === 'denied'),
     locale: {
       language: languageSchema
         .catch('en')

@@ -5,6 +5,7 @@ import { createNavigationState } from '../navigation-state';
 import { TextDateTimePicker } from '../stand-ins/TextDateTimePicker';
 import { createBrowserServices } from './browser-services';
 import { PreviewMapView } from './PreviewMapView';
+import { PreviewVideoPlayer, PreviewVideoPoster } from './PreviewVideo';
 
 const parameters = new URLSearchParams(window.location.search);
 const route = parameters.get('route');
@@ -22,6 +23,8 @@ createRoot(document.getElementById('root')!).render(
     nativeComponents={{
       MapView: PreviewMapView,
       DateTimePicker: TextDateTimePicker,
+      VideoPlayer: PreviewVideoPlayer,
+      VideoPoster: PreviewVideoPoster,
     }}
     initialNavigationState={
       route ? createNavigationState(JSON.parse(route)) : undefined

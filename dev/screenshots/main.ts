@@ -60,6 +60,7 @@ runCommand(async () => {
       pool: database.pool,
       host: '127.0.0.1',
       port: 0,
+      config: { MEDIA_DIRECTORY: 'out/screenshot-media' },
     });
     const preview = await servePreviewBuild(server.url);
     for (const { name, scenario } of scenarios) {

@@ -6,6 +6,7 @@ import { createApiClient } from '../../services/api-client';
 import { openLocalStorage } from '../../services/local-storage';
 import { createAccountStore } from '../../stores/account-store';
 import { createSampleData } from '../sample-data';
+import { createSamplePhotos } from '../sample-photos';
 import type { DevServer } from '../server';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 import { createPlainTokenStorage } from '../stand-ins/token-storage';
@@ -26,6 +27,7 @@ export async function signInBrowser(
   );
   await createTestLogins(server.pool);
   await createSampleData(server.pool);
+  await createSamplePhotos(server);
 
   const { email } = TEST_LOGINS[login];
   const storage = createMemoryStorage();

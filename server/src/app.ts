@@ -14,6 +14,8 @@ import { createErrorHandler, rejectUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
 import type { Mailer } from './mail/mailer';
 import { createMySpotsRouter } from './my-spots/routes';
+import type { MediaStore } from './media/media-store';
+import { createMediaRouter } from './media/routes';
 import { createRecordsRouter } from './records/routes';
 import { createReviewsRouter } from './reviews/routes';
 
@@ -22,6 +24,7 @@ export interface AppDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  mediaStore: MediaStore;
   conditionsService: ConditionsService;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
@@ -45,6 +48,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createConditionsRouter(context));
   app.use(createAccountsRouter(context));
   app.use(createRecordsRouter(context));
+  app.use(createMediaRouter(context));
   app.use(createMySpotsRouter(context));
   app.use(createReviewsRouter(context));
 

@@ -39,6 +39,12 @@ export const configSchema = z.object({
     error: 'must be an smtp:// or smtps:// URL',
   }),
   MAIL_FROM: z.string(),
+  MEDIA_DIRECTORY: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
+  S3_REGION: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

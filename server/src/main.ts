@@ -7,12 +7,15 @@ import { createPool } from './database';
 import { startHttpServer } from './http/listen';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
+import { createMediaCleaner } from './media/cleaner';
+import { createMediaStore } from './media/configured-store';
 import { runCommand } from './run-command';
 import { createChatCompletionsScorer } from './scoring/chat-completions';
 import { createOpenMeteoProvider } from './weather/open-meteo';
 
 runCommand(async () => {
   const config = parseEnvironment(configSchema, process.env);
+  const mediaStore = createMediaStore(config);
   const logger = createLogger('info');
   const pool = createPool(config.DATABASE_URL, logger);
   const conditionsService = createConditionsService({
@@ -23,6 +26,7 @@ runCommand(async () => {
     weatherDailyQuota: config.WEATHER_DAILY_QUOTA,
     scorer: createChatCompletionsScorer(config),
   });
+  const mediaCleaner = createMediaCleaner({ pool, clock, logger, mediaStore });
   const app = createApp({
     pool,
     clock,
@@ -32,16 +36,19 @@ runCommand(async () => {
       smtpUrl: config.SMTP_URL,
       from: config.MAIL_FROM,
     }),
+    mediaStore,
     trustedProxyCount: config.TRUST_PROXY,
   });
 
   const server = await startHttpServer(app, { port: config.PORT });
   conditionsService.startBackgroundRefresh();
+  mediaCleaner.startLoop();
   logger.info({ port: server.port }, 'Server listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await server.close();
   await conditionsService.close();
+  await mediaCleaner.stopLoop();
   await pool.end();
   logger.info('Server stopped');
 });
