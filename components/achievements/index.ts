@@ -1,0 +1,3 @@
+export * from './AchievementsScreen';
+export * from './AchievementsSection';
+export * from './UnlockToast';
