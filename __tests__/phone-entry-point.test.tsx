@@ -3,6 +3,8 @@ import { renderAsync } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
 
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-share', () => ({}));
 jest.mock('../App', () => ({ App: jest.fn() }));
 jest.mock('../native/build-settings', () => ({
   BUILD_SETTINGS: { apiUrl: 'https://api.example.com' },

@@ -6,6 +6,7 @@ import { getBuildNumber, getVersion } from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import type { DeviceServices } from '../services/device-services';
 import { reportError } from './crash-reporter';
+import { documentService } from './documents';
 import { subscribeToForeground } from './foreground';
 import { openKeyValueStorage } from './key-value-storage';
 import { getDeviceLocale } from './locale';
@@ -23,6 +24,7 @@ export async function createDeviceServices(
     keyValueStorage,
     tokenStorage: createTokenStorage(keyValueStorage),
     location: createLocationService(),
+    documents: documentService,
     media: createMediaServices(),
     locale: getDeviceLocale(),
     appVersion: `${getVersion()} (${getBuildNumber()})`,

@@ -1,6 +1,7 @@
 import type { Position } from '@sumbi/models/geo';
 import type { Language } from '@sumbi/models/language';
 import type { AxiosInstance } from 'axios';
+import type { DocumentService } from './document-service';
 import type { MediaServices } from './media';
 
 export type Unsubscribe = () => void;
@@ -59,6 +60,7 @@ export interface DeviceServices {
   tokenStorage: TokenStorage;
   location: LocationService;
   media: MediaServices;
+  documents: DocumentService;
   locale: DeviceLocale;
   /** Version and build number, such as "1.0.0 (1)". */
   appVersion: string;

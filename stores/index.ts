@@ -7,6 +7,7 @@ import { createCatalogStore } from './catalog-store';
 import { createConditionsStore } from './conditions-store';
 import { createDeviceStore } from './device-store';
 import { createExploreStore } from './explore-store';
+import { createImportStore } from './import-store';
 import { createLocationStore } from './location-store';
 import { createMediaStore } from './media-store';
 import { createMySpotConditionsStore } from './my-spot-conditions-store';
@@ -44,6 +45,11 @@ export function createStores(deviceServices: DeviceServices) {
     recordsStore: records,
     deviceServices,
   });
+  const achievements = createAchievementsStore({
+    recordsStore: records,
+    catalogStore: catalog,
+    deviceServices,
+  });
 
   return {
     account,
@@ -53,15 +59,18 @@ export function createStores(deviceServices: DeviceServices) {
     ratings,
     records,
     settings,
-    achievements: createAchievementsStore({
-      recordsStore: records,
-      catalogStore: catalog,
-      deviceServices,
-    }),
+    achievements,
     conditions: createConditionsStore({ localStorage: storage, apiClient }),
     explore: createExploreStore({
       storage,
       reportError: deviceServices.reportError,
+    }),
+    import: createImportStore({
+      accountStore: account,
+      recordsStore: records,
+      catalogStore: catalog,
+      achievementsStore: achievements,
+      deviceServices,
     }),
     location: createLocationStore({
       storage,

@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import axios from 'axios/dist/node/axios.cjs';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createPlainTokenStorage } from '../../dev/stand-ins/token-storage';
+import { createTestDocuments } from './test-documents';
 import { createTestMedia } from './test-media';
 
 /**
@@ -73,6 +74,7 @@ export function createTestDevice({
         return position ? { status: 'found', position } : { status: 'denied' };
       },
     },
+    documents: createTestDocuments(),
     media: device.media.services,
     locale: {
       language,

@@ -9,6 +9,7 @@ import type {
   Unsubscribe,
 } from '../../services/device-services';
 import { createPlainTokenStorage } from '../stand-ins/token-storage';
+import { browserDocuments } from './browser-documents';
 import { createBrowserMedia } from './browser-media';
 
 /** Naha, Okinawa. */
@@ -59,6 +60,7 @@ export function createBrowserServices(
     location: createLocationStandIn(
       parameters.get('position') ?? DEFAULT_POSITION,
     ),
+    documents: browserDocuments,
     media: createBrowserMedia(parameters.get('camera') === 'denied'),
     locale: {
       language: languageSchema
