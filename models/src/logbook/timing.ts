@@ -1,4 +1,4 @@
-import type { DiveLog } from '../records';
+import { getWallClockDateTime, type DiveLog } from '../records';
 
 const MS_PER_MINUTE = 60_000;
 /** After a day on the surface, a dive no longer counts as repetitive. */
@@ -45,4 +45,12 @@ export function getSurfaceIntervalMin(
   return intervalMin > 0 && intervalMin <= MAX_SURFACE_INTERVAL_MIN
     ? intervalMin
     : null;
+}
+
+/** Returns the latest `dateTime` that is not in the future. An undefined `timeZone` counts as UTC+14. */
+export function getLatestDateTime(
+  timeZone: string | undefined,
+  now: Date,
+): string {
+  return getWallClockDateTime(now, timeZone ?? 'Pacific/Kiritimati');
 }

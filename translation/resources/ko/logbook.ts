@@ -1,4 +1,106 @@
 import type { logbook as english } from '../en/logbook';
 import type { Translation } from '../translation';
 
-export const logbook: Translation<typeof english> = {};
+export const logbook: Translation<typeof english> = {
+  search: '포인트, 버디, 메모 검색',
+  views: {
+    all: '전체',
+    year: '연도별',
+    country: '국가·지역별',
+    spot: '포인트별',
+    buddy: '버디별',
+  },
+  logDive: '다이빙 기록하기',
+  logDiveHere: '여기서 다이빙 기록하기',
+  logFirstDive: '첫 다이빙 기록하기',
+  divesHere: '이곳에서의 내 다이빙',
+  diveNumber: '{{diveNumber}}번째 다이빙',
+  year: '{{year}}년',
+  mySpot: '나의 포인트',
+  air: '공기',
+  noCountry: '국가·지역 없음',
+  noBuddy: '버디 기록 없음',
+  groupTotals: '{{bottomTime}} · 최대 수심 {{depth}}',
+  matching: '‘{{query}}’ 검색 결과',
+  importExport: '가져오기·내보내기',
+  totals: {
+    dives: '다이빙',
+    bottomTime: '총 잠수 시간',
+    deepest: '최대 수심',
+  },
+  syncStates: {
+    pending: '동기화 대기 중',
+    rejected: '이 다이빙의 변경 사항을 동기화하지 못했습니다.',
+  },
+  draft: {
+    message: '작성 중인 로그가 있습니다.',
+    continue: '이어 쓰기',
+  },
+  guest: {
+    title: '모든 다이빙을 기록하세요',
+    message: '이메일로 로그인하고 로그북을 시작하세요.',
+    offline: '신호가 없는 배 위에서도 기록하고 나중에 동기화합니다.',
+    memories: '사진, 동영상, 만난 생물을 함께 남깁니다.',
+    progress: '통계와 업적으로 성장을 확인합니다.',
+  },
+  empty: {
+    title: '아직 기록이 없습니다',
+    message:
+      '포인트, 수심, 잠수 시간만 있으면 됩니다. 신호가 없어도 기록할 수 있습니다.',
+    import: '로그북 가져오기',
+  },
+  noResults: {
+    title: '검색 결과가 없습니다',
+    message: '포인트, 버디, 다이빙 번호나 메모 속 단어로 검색해 보세요.',
+  },
+  emptyGroup: {
+    title: '남은 다이빙이 없습니다',
+    message: '뒤로 돌아가 다른 기록을 확인하세요.',
+  },
+  notFound: {
+    title: '로그북에 없는 다이빙입니다',
+    message: '이 휴대폰이나 다른 휴대폰에서 삭제되었을 수 있습니다.',
+  },
+  fields: {
+    spotId: '포인트',
+    activity: '활동',
+    maxDepthM: '최대 수심',
+    avgDepthM: '평균 수심',
+    durationMin: '잠수 시간',
+    waterTempC: '수온',
+    visibilityM: '시야',
+    suit: '슈트',
+    tankL: '탱크 용량',
+    weightsKg: '웨이트',
+    startPressureBar: '시작 압력',
+    endPressureBar: '종료 압력',
+    oxygenPercent: '산소 농도',
+    gear: '기타 장비',
+    buddy: '버디',
+    notes: '메모',
+    speciesIds: '이 다이빙에서 만난 생물',
+  },
+  detail: {
+    average: '평균',
+    max: '최대',
+    timeRange: '입수 {{startTime}}, 출수 {{endTime}}',
+    gasConsumption: '기체 소모율(SAC)',
+    surfaceInterval: '수면 휴식',
+    tank: '탱크',
+    pressure: '압력',
+    firstSighting: '첫 만남',
+    sighting: '{{sightingNumber}}번째 만남',
+    savedOffline: '이 휴대폰에 저장되었습니다. 다시 연결되면 동기화됩니다.',
+    review: '확인',
+    previousDive: '이전 다이빙',
+    nextDive: '다음 다이빙',
+    position: '{{lastDiveNumber}}회 중 {{diveNumber}}번째',
+  },
+  deletion: {
+    label: '다이빙 삭제',
+    title: '{{diveNumber}}번째 다이빙을 삭제할까요?',
+    message:
+      '사진과 동영상도 함께 삭제되고 이후 다이빙의 번호가 바뀝니다. 되돌릴 수 없습니다.',
+    done: '다이빙을 삭제했습니다',
+  },
+};

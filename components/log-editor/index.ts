@@ -1,0 +1,3 @@
+export * from './LogEditorScreen';
+export * from './SpeciesPickerScreen';
+export * from './SpotPickerScreen';

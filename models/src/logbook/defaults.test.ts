@@ -1,0 +1,77 @@
+import { expect, test } from 'vitest';
+import { createNumberedDives } from '../../../__tests__/support/dive-logs';
+import { createLogDefaults } from './defaults';
+
+/** 15:00 on 10 March in Jeju, and 23:00 on 9 March on the device, in Los Angeles. */
+const NOW = new Date('2026-03-10T06:00Z');
+
+const MUNSEOM = {
+  id: 'kr-munseom',
+  name: { en: 'Munseom' },
+  countryCode: 'KR',
+  timeZone: 'Asia/Seoul',
+  activities: ['scuba', 'skin'],
+};
+const PANPO = { ...MUNSEOM, id: 'kr-panpo-port', activities: ['snorkel'] };
+
+function createDefaults(logs: object[], spot?: typeof MUNSEOM) {
+  return createLogDefaults(
+    { id: 'new-log', spot, language: 'en' },
+    {
+      dives: createNumberedDives(logs),
+      spotsById: new Map([MUNSEOM, PANPO].map(item => [item.id, item])),
+      now: NOW,
+    },
+  );
+}
+
+test('a dive starts an hour ago in the time zone of its spot', () => {
+  expect(createDefaults([], MUNSEOM).dateTime).toBe('2026-03-10T14:00');
+});
+
+test('without a spot, the time zone is that of the device', () => {
+  expect(createDefaults([]).dateTime).toBe('2026-03-09T22:00');
+});
+
+test('a dive does not start before the latest one ended', () => {
+  const logs = [{ dateTime: '2026-03-10T13:50', durationMin: 45 }];
+
+  expect(createDefaults(logs).dateTime).toBe('2026-03-10T14:35');
+});
+
+test('a dive never starts in the future', () => {
+  const logs = [{ dateTime: '2026-03-10T14:50', durationMin: 45 }];
+
+  expect(createDefaults(logs).dateTime).toBe('2026-03-10T15:00');
+});
+
+test('the equipment is that of the previous dive', () => {
+  const equipment = { suit: 'Drysuit', tankL: 12, weightsKg: 9, gear: 'Torch' };
+
+  expect(createDefaults([{ suit: 'Wetsuit' }, equipment])).toMatchObject(
+    equipment,
+  );
+});
+
+test('a second dive of the day takes the spot, buddy and conditions of the first', () => {
+  const shared = { spotId: 'kr-munseom', buddy: 'Guide', waterTempC: 15 };
+
+  expect(
+    createDefaults([{ ...shared, dateTime: '2026-03-10T09:00' }]),
+  ).toMatchObject(shared);
+});
+
+test('a dive on a later day starts without a spot', () => {
+  expect(
+    createDefaults([{ dateTime: '2026-03-09T16:00' }]).spotId,
+  ).toBeUndefined();
+});
+
+test('a snorkeling spot starts a snorkeling log without the scuba equipment', () => {
+  const { activity, tankL } = createDefaults([{ tankL: 12 }], PANPO);
+
+  expect({ activity, tankL }).toEqual({
+    activity: 'snorkel',
+    tankL: undefined,
+  });
+});
