@@ -11,6 +11,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './CountPill';
+export * from './DateTimeDialog';
 export * from './DiscardChangesGuard';
 export * from './EmptyState';
 export * from './FactRow';

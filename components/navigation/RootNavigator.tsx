@@ -14,6 +14,13 @@ import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
 import { HeaderBar, IconButton } from '../common';
 import { FavoriteButton, FavoritesScreen } from '../favorites';
+import { LogDetailScreen } from '../log-detail';
+import {
+  LogEditorScreen,
+  SpeciesPickerScreen,
+  SpotPickerScreen,
+} from '../log-editor';
+import { DiveGroupScreen } from '../logbook';
 import {
   CountryPickerScreen,
   MySpotDetailScreen,
@@ -149,6 +156,27 @@ export function RootNavigator({
           name="Recommendations"
           component={RecommendationsScreen}
           options={{ title: t('recommendations.title') }}
+        />
+        <Stack.Screen name="DiveGroup" component={DiveGroupScreen} />
+        <Stack.Screen name="LogDetail" component={LogDetailScreen} />
+        <Stack.Screen
+          name="LogEditor"
+          component={LogEditorScreen}
+          options={({ route }) => ({
+            title: t(
+              route.params.logId ? 'logEditor.editTitle' : 'logEditor.newTitle',
+            ),
+          })}
+        />
+        <Stack.Screen
+          name="SpotPicker"
+          component={SpotPickerScreen}
+          options={{ title: t('logEditor.spotPicker.title') }}
+        />
+        <Stack.Screen
+          name="SpeciesPicker"
+          component={SpeciesPickerScreen}
+          options={{ title: t('logEditor.speciesPicker.title') }}
         />
         <Stack.Screen
           name="Settings"

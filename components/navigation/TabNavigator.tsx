@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { HeaderBar } from '../common';
 import { ExploreScreen } from '../explore';
+import { LogbookScreen } from '../logbook';
 import { ProfileScreen, SettingsButton } from '../profile';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -23,6 +24,7 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Logbook" component={LogbookScreen} />
       <Tab.Screen
         name="Profile"
         component={ProfileScreen}
