@@ -1,0 +1,4 @@
+export * from './CollectionScreen';
+export * from './CollectionSection';
+export * from './EncyclopediaScreen';
+export * from './SpeciesDetailScreen';

@@ -1,0 +1,2 @@
+export * from './StatsScreen';
+export * from './StatsSection';
