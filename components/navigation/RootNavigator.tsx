@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { createNavigationTheme } from '../../stylesheets/library-themes';
 import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
+import { AchievementsScreen, UnlockToast } from '../achievements';
 import { HeaderBar, IconButton } from '../common';
+import { CollectionScreen, SpeciesDetailScreen } from '../encyclopedia';
 import { FavoriteButton, FavoritesScreen } from '../favorites';
 import { LogDetailScreen } from '../log-detail';
 import {
@@ -43,6 +45,7 @@ import {
 } from '../settings';
 import { SessionWatcher, SignInScreen } from '../sign-in';
 import { SpotDetailScreen } from '../spot-detail';
+import { StatsScreen } from '../stats';
 import { SyncScreen } from '../sync';
 import type { RootStackParamList, ScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -178,6 +181,22 @@ export function RootNavigator({
           component={SpeciesPickerScreen}
           options={{ title: t('logEditor.speciesPicker.title') }}
         />
+        <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
+        <Stack.Screen
+          name="Collection"
+          component={CollectionScreen}
+          options={{ title: t('encyclopedia.collection.title') }}
+        />
+        <Stack.Screen
+          name="Stats"
+          component={StatsScreen}
+          options={{ title: t('stats.title') }}
+        />
+        <Stack.Screen
+          name="Achievements"
+          component={AchievementsScreen}
+          options={{ title: t('achievements.title') }}
+        />
         <Stack.Screen
           name="Settings"
           component={SettingsScreen}
@@ -220,6 +239,7 @@ export function RootNavigator({
         />
       </Stack.Navigator>
       <SessionWatcher />
+      <UnlockToast />
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { HeaderBar } from '../common';
+import { EncyclopediaScreen } from '../encyclopedia';
 import { ExploreScreen } from '../explore';
 import { LogbookScreen } from '../logbook';
 import { ProfileScreen, SettingsButton } from '../profile';
@@ -24,6 +25,7 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Encyclopedia" component={EncyclopediaScreen} />
       <Tab.Screen name="Logbook" component={LogbookScreen} />
       <Tab.Screen
         name="Profile"

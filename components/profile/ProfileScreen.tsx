@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
+import { AchievementsSection } from '../achievements';
 import {
   EmptyState,
   ListRow,
@@ -9,6 +10,8 @@ import {
   Text,
   useAppStore,
 } from '../common';
+import { CollectionSection } from '../encyclopedia';
+import { StatsSection } from '../stats';
 import { SyncNotice } from '../sync';
 
 function GuestProfile() {
@@ -53,6 +56,9 @@ export function ProfileScreen() {
           {profile.displayName ?? t('profile.title')}
         </Text>
         <SyncNotice />
+        <StatsSection />
+        <AchievementsSection />
+        <CollectionSection />
       </View>
       <ListRow
         icon="heart-outline"
@@ -69,5 +75,5 @@ export function ProfileScreen() {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: 16, padding: PAGE_MARGIN },
+  sections: { gap: 20, padding: PAGE_MARGIN },
 });
