@@ -111,7 +111,7 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 88,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 1,
+    paddingHorizontal: 3,
     paddingVertical: 5,
     borderWidth: 1,
     borderColor: 'transparent',

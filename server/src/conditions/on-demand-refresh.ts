@@ -5,8 +5,8 @@ import { createScoringJob } from './model-scoring';
 import { getCacheStates } from './queries';
 import { FETCH_TIMEOUT_MS, type WeatherFetcher } from './weather-fetcher';
 
-/** Leaves time to read the cache and respond within 3 s. */
-const MAX_WAIT_MS = 2400;
+/** Leaves time to read the cache and respond within 3 s, also on an instance that has just started. */
+const MAX_WAIT_MS = 2000;
 const POLL_INTERVAL_MS = 100;
 
 export function createOnDemandRefresh(

@@ -47,12 +47,12 @@ describe('the Open-Meteo provider', () => {
     });
   });
 
-  it('joins by timestamp, so the three past days have no marine values', async () => {
+  it('joins by timestamp, so the first two days have no marine values', async () => {
     const { fetchSeries } = await setUpProvider();
 
     const [series] = await fetchSeries();
 
-    expect(series.hours.slice(71, 73).map(hour => hour.waveHeightM)).toEqual([
+    expect(series.hours.slice(47, 49).map(hour => hour.waveHeightM)).toEqual([
       null,
       0.4,
     ]);

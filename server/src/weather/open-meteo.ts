@@ -77,13 +77,15 @@ export function createOpenMeteoProvider(
     parameters: {
       hourly: joinNames(FORECAST_VARIABLES),
       daily: 'sunrise,sunset',
+      // The rain warning looks back 72 hours.
       past_days: '3',
     },
     schema: forecastResponseSchema,
   };
   const marineEndpoint = {
     url: `${trimEnd(config.MARINE_API_URL, '/')}/v1/marine`,
-    parameters: { hourly: joinNames(MARINE_VARIABLES) },
+    // Offshore, the source's time zone can start today later than the spot's.
+    parameters: { hourly: joinNames(MARINE_VARIABLES), past_days: '1' },
     schema: marineResponseSchema,
   };
 

@@ -63,13 +63,13 @@ export const conditions: Translation<typeof english> = {
   wavePeriod: '周期 {{seconds}} 秒',
   gusts: '阵风 {{speed}}',
   directions: {
-    n: '来自北',
+    n: '来自北方',
     ne: '来自东北',
-    e: '来自东',
+    e: '来自东方',
     se: '来自东南',
-    s: '来自南',
+    s: '来自南方',
     sw: '来自西南',
-    w: '来自西',
+    w: '来自西方',
     nw: '来自西北',
   },
   suits: {
