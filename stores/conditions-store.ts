@@ -21,13 +21,6 @@ import type { LocalStorage } from '../services/local-storage';
 /** Half of the stored details remain for the spots that the user opens. */
 const MAX_PREFETCH_COUNT = MAX_STORED_DETAILS_COUNT / 2;
 
-const SPOT_PATHS = { catalog: '/v1/spots', mine: '/v1/my-spots' };
-
-export interface SpotReference {
-  spotId: string;
-  spotKind: keyof typeof SPOT_PATHS;
-}
-
 export type RefreshStatus = 'loading' | 'loaded' | 'offline' | 'unavailable';
 
 export interface ConditionsState {
@@ -40,9 +33,9 @@ export interface ConditionsState {
   source: WeatherSource | null;
   summariesStatus: RefreshStatus;
   refreshSummaries(): Promise<void>;
-  refreshDetails(spot: SpotReference): Promise<RefreshStatus>;
-  /** Stores the details of `spots` for offline use. Stops when the server is unreachable. */
-  prefetchDetails(spots: SpotReference[]): Promise<void>;
+  refreshDetails(spotId: string): Promise<RefreshStatus>;
+  /** Stores the details of `spotIds` for offline use. Stops when the server is unreachable. */
+  prefetchDetails(spotIds: string[]): Promise<void>;
 }
 
 export function getFailureStatus(error: unknown): RefreshStatus {
@@ -118,16 +111,13 @@ export function createConditionsStore({
     }
 
     /** Publishes the stored details at once, and then the server's. */
-    async function loadDetails({
-      spotId,
-      spotKind,
-    }: SpotReference): Promise<RefreshStatus> {
+    async function loadDetails(spotId: string): Promise<RefreshStatus> {
       const storedDetails = storage.readDetails(spotId);
       if (storedDetails) {
         setDetails(storedDetails);
       }
       const details = await apiClient.sendRequest(
-        { method: 'GET', path: `${SPOT_PATHS[spotKind]}/${spotId}/conditions` },
+        { method: 'GET', path: `/v1/spots/${spotId}/conditions` },
         conditionsSchema,
       );
       setDetails(details);
@@ -163,22 +153,22 @@ export function createConditionsStore({
         return pendingListRefresh;
       },
 
-      refreshDetails(spot) {
+      refreshDetails(spotId) {
         const refresh =
-          pendingDetailRefreshes.get(spot.spotId) ??
-          loadDetails(spot)
+          pendingDetailRefreshes.get(spotId) ??
+          loadDetails(spotId)
             .catch(getFailureStatus)
-            .finally(() => pendingDetailRefreshes.delete(spot.spotId));
-        pendingDetailRefreshes.set(spot.spotId, refresh);
+            .finally(() => pendingDetailRefreshes.delete(spotId));
+        pendingDetailRefreshes.set(spotId, refresh);
         return refresh;
       },
 
-      async prefetchDetails(spots) {
-        const dueSpots = spots
+      async prefetchDetails(spotIds) {
+        const dueSpotIds = spotIds
           .slice(0, MAX_PREFETCH_COUNT)
-          .filter(spot => !hasFreshDetails(spot.spotId));
-        for (const spot of dueSpots) {
-          if ((await get().refreshDetails(spot)) === 'offline') {
+          .filter(spotId => !hasFreshDetails(spotId));
+        for (const spotId of dueSpotIds) {
+          if ((await get().refreshDetails(spotId)) === 'offline') {
             return;
           }
         }

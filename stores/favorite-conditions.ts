@@ -9,7 +9,5 @@ export function prefetchFavoriteConditions(stores: Stores): Promise<void> {
   );
   return stores.conditions
     .getState()
-    .prefetchDetails(
-      spots.map(spot => ({ spotId: spot.id, spotKind: 'catalog' })),
-    );
+    .prefetchDetails(spots.map(spot => spot.id));
 }

@@ -4,10 +4,7 @@ import {
   type DetailedView,
 } from '@sumbi/models/conditions';
 import { useCallback, useEffect, useMemo } from 'react';
-import type {
-  RefreshStatus,
-  SpotReference,
-} from '../../stores/conditions-store';
+import type { RefreshStatus } from '../../stores/conditions-store';
 import { useAppStore } from '../common';
 import { useConditionsRefresh } from './use-conditions-refresh';
 
@@ -22,10 +19,7 @@ export interface SpotConditions {
 }
 
 /** Loads a spot's conditions, and reloads them on foreground, on reconnect and each hour. */
-export function useSpotConditions({
-  spotId,
-  spotKind,
-}: SpotReference): SpotConditions {
+export function useSpotConditions(spotId: string): SpotConditions {
   const summary = useAppStore('conditions', state =>
     state.viewsBySpotId.get(spotId),
   );
@@ -37,10 +31,7 @@ export function useSpotConditions({
     state => state.refreshDetails,
   );
   const { refreshInBackground, ...refreshState } = useConditionsRefresh(
-    useCallback(
-      () => refreshDetails({ spotId, spotKind }),
-      [refreshDetails, spotId, spotKind],
-    ),
+    useCallback(() => refreshDetails(spotId), [refreshDetails, spotId]),
   );
 
   const areDetailsOutdated =

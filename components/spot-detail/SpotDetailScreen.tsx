@@ -23,10 +23,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { localizeText } = useFormatter();
-  const conditions = useSpotConditions({
-    spotId: spot.id,
-    spotKind: 'catalog',
-  });
+  const conditions = useSpotConditions(spot.id);
   const listing = useSpotListings(useMemo(() => [spot], [spot]))[0]!;
   const refreshReviews = useAppStore('reviews', state => state.refreshReviews);
 
