@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { hasPosition, type LocatedMySpot } from '@sumbi/models/my-spots';
 import type { MySpot } from '@sumbi/models/records';
 import { useLayoutEffect, useState } from 'react';
@@ -8,7 +7,6 @@ import { useTheme } from '../../stylesheets/theme';
 import {
   ConfirmDialog,
   IconButton,
-  Notice,
   ScrollScreen,
   Section,
   Text,
@@ -16,8 +14,10 @@ import {
   useTrySave,
 } from '../common';
 import { ConditionsSection } from '../conditions';
+import { LogDiveButton, SpotDivesSection } from '../logbook';
 import type { ScreenProps } from '../navigation';
 import { LocationSection } from '../spot-detail';
+import { AddPositionCard } from './AddPositionCard';
 import { MissingSpot } from './MissingSpot';
 import { MySpotHeading } from './MySpotHeading';
 import { useMySpotConditions } from './use-my-spot-conditions';
@@ -31,6 +31,7 @@ function NotesAndDives({ spot }: { spot: MySpot }) {
           <Text selectable>{spot.notes}</Text>
         </Section>
       )}
+      <SpotDivesSection spotId={spot.id} />
     </>
   );
 }
@@ -42,6 +43,7 @@ function SpotWithPosition({ spot }: { spot: LocatedMySpot }) {
   const { view, isRefreshing, refresh } = conditions;
   return (
     <ScrollScreen
+      footer={<LogDiveButton spotId={spot.id} />}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -67,20 +69,10 @@ function SpotWithPosition({ spot }: { spot: LocatedMySpot }) {
 }
 
 function SpotWithoutPosition({ spot }: { spot: MySpot }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={<LogDiveButton spotId={spot.id} />}>
       <MySpotHeading spot={spot} />
-      <Notice
-        icon="map-marker-plus-outline"
-        message={t('mySpots.detail.addPositionMessage')}
-        action={{
-          label: t('mySpots.detail.addPosition'),
-          onPress: () =>
-            navigation.navigate('MySpotEditor', { spotId: spot.id }),
-        }}
-      />
+      <AddPositionCard spotId={spot.id} />
       <NotesAndDives spot={spot} />
     </ScrollScreen>
   );

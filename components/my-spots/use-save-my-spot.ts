@@ -24,21 +24,21 @@ export function useSaveMySpot(target: EditorTarget): (spot: MySpot) => void {
   }
 
   /** A log has its own copy of the spot's name and country, and the statistics count that copy. */
-  function updateLogs(spotId: string): void {
+  function updateLogs({ id, name, countryCode }: MySpot): void {
     const { records, patchRecord } = recordsStore.getState();
-    const spot = records.mySpot.get(spotId);
+    const changes = {
+      ...(name !== target.spot.name && { spotName: name }),
+      ...(countryCode !== target.spot.countryCode && { countryCode }),
+    };
     for (const log of records.diveLog.values()) {
-      if (log.spotId === spot?.id) {
-        patchRecord('diveLog', log, {
-          spotName: spot.name,
-          countryCode: spot.countryCode,
-        });
+      if (log.spotId === id) {
+        patchRecord('diveLog', log, changes);
       }
     }
   }
 
   return function saveSpot(spot) {
     writeSpot(spot);
-    updateLogs(spot.id);
+    updateLogs(spot);
   };
 }
