@@ -104,18 +104,28 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
     return { ...column, parseNumber: parseNumber && memoize(parseNumber) };
   });
 
-  return function parseRow({ row, cells }: CsvRow): DiveEntry {
+  /** A field takes the first value among its columns. Notes take all of them. */
+  function readCells(cells: string[]) {
     const texts: Partial<Record<CsvField, string>> = {};
     const numbers: Partial<Record<CsvField, number>> = {};
     for (const { index, field, parseNumber } of columns) {
-      const text = field && !texts[field] && cleanText(cells[index]);
+      const text = unescapeSpreadsheetText(cleanText(cells[index]) ?? '');
       const isMeasurement = parseNumber || field === 'time';
-      if (field && text && !(isMeasurement && NO_VALUE_PATTERN.test(text))) {
-        texts[field] = unescapeSpreadsheetText(text);
-        numbers[field] = parseNumber?.(texts[field]);
+      if (!field || !text || (isMeasurement && NO_VALUE_PATTERN.test(text))) {
+        continue;
+      }
+      if (texts[field] === undefined) {
+        texts[field] = text;
+        numbers[field] = parseNumber?.(text);
+      } else if (field === 'notes') {
+        texts.notes += `\n${text}`;
       }
     }
+    return { texts, numbers };
+  }
 
+  return function parseRow({ row, cells }: CsvRow): DiveEntry {
+    const { texts, numbers } = readCells(cells);
     const { date, time, endTime, lat = '', lon = '' } = texts;
     if (time && endTime) {
       numbers.durationMin ??= getElapsedMin(time, endTime);

@@ -1,0 +1,2 @@
+export * from './ExportOffer';
+export * from './ImportExportScreen';
