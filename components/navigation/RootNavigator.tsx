@@ -16,6 +16,7 @@ import { AchievementsScreen, UnlockToast } from '../achievements';
 import { HeaderBar, IconButton } from '../common';
 import { CollectionScreen, SpeciesDetailScreen } from '../encyclopedia';
 import { FavoriteButton, FavoritesScreen } from '../favorites';
+import { ImportExportScreen } from '../import-export';
 import { LogDetailScreen } from '../log-detail';
 import {
   LogEditorScreen,
@@ -196,6 +197,11 @@ export function RootNavigator({
           name="Achievements"
           component={AchievementsScreen}
           options={{ title: t('achievements.title') }}
+        />
+        <Stack.Screen
+          name="ImportExport"
+          component={ImportExportScreen}
+          options={{ title: t('importExport.title') }}
         />
         <Stack.Screen
           name="Settings"

@@ -8,6 +8,7 @@ import {
   useAppStore,
   useErrorMessage,
 } from '../common';
+import { ExportOffer } from '../import-export';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function DeleteAccountScreen() {
         {t('settings.deleteAccount.warning')}
       </Text>
       <Text>{t('settings.deleteAccount.consequences')}</Text>
+      <ExportOffer />
       <TextField
         label={t('settings.deleteAccount.label', { word })}
         error={errorMessage}
