@@ -1,10 +1,10 @@
 import {
   clampDuration,
-  findMediaFileError,
   getMediaKind,
-  type MediaFileError,
+  selectMediaFiles,
+  type SelectionError,
 } from '@sumbi/models/media';
-import { compact, keyBy, memoize, omit, uniq } from 'es-toolkit';
+import { keyBy, memoize, omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceServices, Unsubscribe } from '../services/device-services';
 import type { LocalStorage } from '../services/local-storage';
@@ -17,6 +17,8 @@ import {
   type LocalFile,
   type MediaDraft,
   type PickedFile,
+  type PickerFailure,
+  type PickerSource,
 } from '../services/media';
 import { openOwnerStorage } from '../services/sync';
 import type { AccountStore } from './account-store';
@@ -24,7 +26,7 @@ import type { RecordsStore } from './records-store';
 
 const DRAFTS_KEY = 'mediaDrafts';
 
-export type AttachmentError = MediaFileError | 'tooMany';
+export type AttachmentError = PickerFailure | SelectionError;
 
 /** The media files on this phone, and the editors' unsaved changes to them. A failed write throws. */
 export interface MediaState {
@@ -32,10 +34,12 @@ export interface MediaState {
   localFiles: Record<string, LocalFile>;
   /** By the key that the editor chooses. An empty draft is absent. */
   drafts: Record<string, MediaDraft>;
-  /** Adds the first `maxCount` acceptable files to a draft. Resolves to the reasons for omitting the others. */
+  /** The draft that is waiting for the picker, which can take long to download or convert files. */
+  pickingDraftKey: string | null;
+  /** Opens the picker and adds up to `maxCount` files to a draft. Resolves to the reasons for omitting any. */
   attachFiles(
     draftKey: string,
-    files: PickedFile[],
+    source: PickerSource,
     maxCount: number,
   ): Promise<AttachmentError[]>;
   removeItem(draftKey: string, mediaId: string): void;
@@ -59,11 +63,12 @@ export function createMediaStore({
   const store = createStore<MediaState>()(() => ({
     localFiles: {},
     drafts: readDrafts(),
+    pickingDraftKey: null,
     attachFiles,
     removeItem: (draftKey, mediaId) =>
       writeDraft(draftKey, removeDraftItem(getDraft(draftKey), mediaId)),
     saveDraft,
-    discardDraft: draftKey => writeDraft(draftKey, EMPTY_DRAFT),
+    discardDraft,
     startFileTracking,
   }));
 
@@ -108,25 +113,42 @@ export function createMediaStore({
     };
     const localFile = createLocalFile(account.ownerId, item.id, mimeType);
     await media.importFile(uri, localFile.name);
-    const draft = getDraft(draftKey);
-    writeDraft(draftKey, { ...draft, addedItems: [...draft.addedItems, item] });
     addLocalFiles([localFile]);
+    // The draft can have been discarded in the meantime.
+    if (store.getState().pickingDraftKey === draftKey) {
+      const { addedItems, removedIds } = getDraft(draftKey);
+      writeDraft(draftKey, { addedItems: [...addedItems, item], removedIds });
+    }
   }
 
   async function attachFiles(
     draftKey: string,
-    files: PickedFile[],
+    source: PickerSource,
     maxCount: number,
   ): Promise<AttachmentError[]> {
-    const validFiles = files.filter(file => !findMediaFileError(file));
-    const startTimeMs = Date.now();
-    for (const [index, file] of validFiles.slice(0, maxCount).entries()) {
-      // Distinct timestamps keep the items in the order of selection.
-      const createdAt = new Date(startTimeMs + index).toISOString();
-      await attachFile(draftKey, file, createdAt);
+    store.setState({ pickingDraftKey: draftKey });
+    try {
+      const result = await media.pickFiles(source, maxCount);
+      if (result.status !== 'picked') {
+        return [result.status];
+      }
+      const { files, errors } = selectMediaFiles(result.files, maxCount);
+      const startTimeMs = Date.now();
+      for (const [index, file] of files.entries()) {
+        // Distinct timestamps keep the items in the order of selection.
+        const createdAt = new Date(startTimeMs + index).toISOString();
+        await attachFile(draftKey, file, createdAt);
+      }
+      return errors;
+    } finally {
+      store.setState({ pickingDraftKey: null });
+      deleteUnusedFiles();
     }
-    const errors = uniq(compact(files.map(findMediaFileError)));
-    return validFiles.length > maxCount ? [...errors, 'tooMany'] : errors;
+  }
+
+  function discardDraft(draftKey: string): void {
+    store.setState({ pickingDraftKey: null });
+    writeDraft(draftKey, EMPTY_DRAFT);
   }
 
   function saveDraft(draftKey: string, logId: string): void {
@@ -138,7 +160,7 @@ export function createMediaStore({
       'mediaItem',
       addedItems.map(item => ({ ...item, logId })),
     );
-    writeDraft(draftKey, EMPTY_DRAFT);
+    discardDraft(draftKey);
   }
 
   function listUnusedFiles(): LocalFile[] {

@@ -36,9 +36,9 @@ export async function startMediaPhone(server, email = createEmail()) {
     },
 
     /** Adds files, described as for `selectFiles`, to the draft. */
-    attachFiles(descriptions = [{}], maxCount = 10) {
-      const files = device.media.selectFiles(...descriptions);
-      return phone.getState('media').attachFiles(DRAFT_KEY, files, maxCount);
+    attachFiles(descriptions = [{}]) {
+      device.media.selectFiles(...descriptions);
+      return phone.getState('media').attachFiles(DRAFT_KEY, 'library', 10);
     },
 
     /** Saves a log with files, by default one photo. */

@@ -29,6 +29,7 @@ import { MediaSourceSheet } from './MediaSourceSheet';
 import { MediaTile } from './MediaTile';
 import { OVERLAY_COLOR } from './overlay-color';
 import { useLogMedia } from './use-log-media';
+import { useMediaDraft } from './use-media-draft';
 import { useMediaPicker } from './use-media-picker';
 
 /** The values that the messages interpolate. */
@@ -78,7 +79,8 @@ export function MediaField({ draftKey, logId }: MediaFieldProps) {
   const { openSystemSettings } = useDeviceServices();
   const draft = useAppStore('media', state => state.drafts[draftKey]);
   const removeItem = useAppStore('media', state => state.removeItem);
-  const { isPicking, errors, openPicker } = useMediaPicker(draftKey);
+  const { isPicking } = useMediaDraft(draftKey);
+  const { errors, openPicker } = useMediaPicker(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const items = applyDraft(useLogMedia(logId), draft ?? EMPTY_DRAFT);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UploadStatus } from '../../services/media';
 import { RADII, SCORE_FILLS } from '../../stylesheets/theme';
-import { Icon, ProgressBar, useAppStore, type IconName } from '../common';
+import { Icon, ProgressBar, Text, useAppStore, type IconName } from '../common';
 import { OVERLAY_COLOR } from './overlay-color';
 
 const BADGES: Record<
@@ -20,13 +20,13 @@ const BADGES: Record<
 function UploadProgress({ mediaId }: { mediaId: string }) {
   const { t } = useTranslation();
   const attempt = useAppStore('uploads', state => state.attempts[mediaId]);
+  const fraction = attempt?.status === 'uploading' ? attempt.fraction : 0;
   return (
     <View style={styles.progress}>
-      <Icon name="cloud-upload-outline" color="onPrimary" />
-      <ProgressBar
-        fraction={attempt?.status === 'uploading' ? attempt.fraction : 0}
-        label={t('media.statuses.uploading')}
-      />
+      <Text weight="bold" color="onPrimary" maxFontSizeMultiplier={1.2}>
+        {t('media.progress', { percent: Math.floor(fraction * 100) })}
+      </Text>
+      <ProgressBar fraction={fraction} label={t('media.statuses.uploading')} />
     </View>
   );
 }

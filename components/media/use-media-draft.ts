@@ -1,9 +1,16 @@
 import { useMemo } from 'react';
 import { useAppStore } from '../common';
 
-/** Lets an editor save or discard the changes made in the `MediaField` with the same `draftKey`. */
+/**
+ * Lets an editor save or discard the changes made in the `MediaField` with the same `draftKey`.
+ * A save while `isPicking` would omit the files that the picker has yet to deliver.
+ */
 export function useMediaDraft(draftKey: string) {
-  const hasChanges = useAppStore('media', ({ drafts }) => draftKey in drafts);
+  const hasDraft = useAppStore('media', ({ drafts }) => draftKey in drafts);
+  const isPicking = useAppStore(
+    'media',
+    state => state.pickingDraftKey === draftKey,
+  );
   const saveDraft = useAppStore('media', state => state.saveDraft);
   const discardDraft = useAppStore('media', state => state.discardDraft);
 
@@ -14,5 +21,5 @@ export function useMediaDraft(draftKey: string) {
     }),
     [draftKey, saveDraft, discardDraft],
   );
-  return { hasChanges, ...actions };
+  return { hasChanges: hasDraft || isPicking, isPicking, ...actions };
 }

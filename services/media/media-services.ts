@@ -7,10 +7,14 @@ export interface PickedFile extends MediaFileFacts {
   uri: string;
 }
 
+export type PickerFailure =
+  | 'libraryDenied'
+  | 'cameraDenied'
+  | 'cameraUnavailable';
+
 export type PickerResult =
   /** `files` is empty if the user cancelled. */
-  | { status: 'picked'; files: PickedFile[] }
-  | { status: 'libraryDenied' | 'cameraDenied' | 'cameraUnavailable' };
+  { status: 'picked'; files: PickedFile[] } | { status: PickerFailure };
 
 /** A local file, or a file on the server with the headers that authorise its transfer. */
 export interface MediaSource {

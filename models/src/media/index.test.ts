@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findMediaFileError } from '.';
+import { selectMediaFiles } from '.';
 
 const PHOTO = { mimeType: 'image/jpeg', sizeBytes: 1000, durationS: null };
 const VIDEO = { mimeType: 'video/mp4', sizeBytes: 1000, durationS: 10 };
@@ -9,7 +9,7 @@ test.each([
   ['a video of 300 MB', { ...VIDEO, sizeBytes: 314_572_800 }],
   ['a recording that the camera stopped', { ...VIDEO, durationS: 60.07 }],
 ])('accepts %s', (_description, file) => {
-  expect(findMediaFileError(file)).toBeNull();
+  expect(selectMediaFiles([file], 1)).toEqual({ files: [file], errors: [] });
 });
 
 test.each([
@@ -19,5 +19,15 @@ test.each([
   ['unsupportedFormat', { ...VIDEO, mimeType: 'video/webm' }],
   ['unsupportedFormat', { ...PHOTO, sizeBytes: 0 }],
 ])('reports %s for %o', (expectedError, file) => {
-  expect(findMediaFileError(file)).toBe(expectedError);
+  expect(selectMediaFiles([file, PHOTO], 1)).toEqual({
+    files: [PHOTO],
+    errors: [expectedError],
+  });
+});
+
+test('omits the files past the remaining count', () => {
+  expect(selectMediaFiles([VIDEO, PHOTO], 1)).toEqual({
+    files: [VIDEO],
+    errors: ['tooMany'],
+  });
 });

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact, uniq } from 'es-toolkit';
 import { MAX_VIDEO_DURATION_S, type MediaItem } from '../records';
 
 export type MediaKind = MediaItem['kind'];
@@ -20,7 +20,8 @@ export interface MediaFileFacts {
   durationS: number | null;
 }
 
-export type MediaFileError =
+export type SelectionError =
+  | 'tooMany'
   | 'unsupportedFormat'
   | 'videoTooLong'
   | `${MediaKind}TooLarge`;
@@ -38,12 +39,12 @@ export function isVideoTooLong(durationS: number): boolean {
   return Math.floor(durationS) > MAX_VIDEO_DURATION_S;
 }
 
-/** Checks a file from the picker. Every image type passes, because the picker converts it. */
-export function findMediaFileError({
+/** Every image type passes, because the picker converts it. */
+function findFileError({
   mimeType,
   sizeBytes,
   durationS,
-}: MediaFileFacts): MediaFileError | null {
+}: MediaFileFacts): SelectionError | null {
   const kind = getMediaKind(mimeType);
   if (
     sizeBytes === 0 ||
@@ -55,6 +56,19 @@ export function findMediaFileError({
     return 'videoTooLong';
   }
   return sizeBytes > getMaxSizeBytes(kind) ? `${kind}TooLarge` : null;
+}
+
+/** Returns the first `maxCount` acceptable files from the picker, and the reasons for omitting the others. */
+export function selectMediaFiles<File extends MediaFileFacts>(
+  pickedFiles: File[],
+  maxCount: number,
+): { files: File[]; errors: SelectionError[] } {
+  const validFiles = pickedFiles.filter(file => !findFileError(file));
+  const errors = uniq(compact(pickedFiles.map(findFileError)));
+  return {
+    files: validFiles.slice(0, maxCount),
+    errors: validFiles.length > maxCount ? [...errors, 'tooMany'] : errors,
+  };
 }
 
 /** Returns the `durationS` of a media item: the accepted excess over the limit is dropped. */

@@ -69,4 +69,5 @@ export const media = {
     title: 'Upload on Wi-Fi only',
     subtitle: 'For photos and videos. Dives always sync.',
   },
+  progress: '{{percent}}%',
 };

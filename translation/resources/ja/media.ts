@@ -72,4 +72,5 @@ export const media: Translation<typeof english> = {
     title: 'Wi-Fi接続時のみアップロード',
     subtitle: '写真と動画が対象です。ログは常に同期されます。',
   },
+  progress: '{{percent}}%',
 };

@@ -69,4 +69,5 @@ export const media: Translation<typeof english> = {
     title: 'Wi-Fi에서만 업로드',
     subtitle: '사진과 동영상에만 적용됩니다. 로그는 항상 동기화됩니다.',
   },
+  progress: '{{percent}}%',
 };

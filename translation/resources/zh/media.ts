@@ -63,4 +63,5 @@ export const media: Translation<typeof english> = {
     title: '仅通过 Wi-Fi 上传',
     subtitle: '仅限照片和视频，日志始终同步。',
   },
+  progress: '{{percent}}%',
 };
