@@ -95,7 +95,7 @@ test('pressing the chip of an active filter removes it', async () => {
 test('Reset in the filter sheet restores the full count', async () => {
   await openExploreList(createTestDevice());
   await pressControl('Beginner');
-  await pressControl('Filters');
+  await pressControl('Filters · 1');
 
   await pressControl('Reset');
 

@@ -1,11 +1,13 @@
-import type { Spot } from '@sumbi/models/catalog';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../common';
+import { MySpotRow, useOpenMySpot } from '../my-spots';
 import { SpotRow, useOpenSpot, useSpotListings } from '../spots';
+import { isMySpot, type MappedSpot } from './use-mapped-spots';
 
 interface ClusterSheetProps {
-  spots: Spot[];
+  spots: MappedSpot[];
   onClose(): void;
 }
 
@@ -13,12 +15,19 @@ interface ClusterSheetProps {
 export function ClusterSheet({ spots, onClose }: ClusterSheetProps) {
   const { t } = useTranslation();
   const openSpot = useOpenSpot();
-  const listings = useSpotListings(spots);
+  const openMySpot = useOpenMySpot();
+  const [mySpots, catalogSpots] = partition(spots, isMySpot);
+  const listings = useSpotListings(catalogSpots);
   const [isOpen, setIsOpen] = useState(true);
 
   function chooseSpot(spotId: string) {
     setIsOpen(false);
     openSpot(spotId);
+  }
+
+  function chooseMySpot(spotId: string) {
+    setIsOpen(false);
+    openMySpot(spotId);
   }
 
   return (
@@ -28,6 +37,9 @@ export function ClusterSheet({ spots, onClose }: ClusterSheetProps) {
       hasMargin={false}
       onClose={onClose}
     >
+      {mySpots.map(spot => (
+        <MySpotRow key={spot.id} spot={spot} onPress={chooseMySpot} />
+      ))}
       {listings.map(listing => (
         <SpotRow key={listing.spot.id} listing={listing} onPress={chooseSpot} />
       ))}

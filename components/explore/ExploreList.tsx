@@ -9,6 +9,7 @@ import {
   useAppStore,
   useFormatter,
 } from '../common';
+import { MySpotRow, useOpenMySpot } from '../my-spots';
 import {
   ConditionsNotice,
   SpotList,
@@ -19,6 +20,9 @@ import {
 import { SortButton } from './SortButton';
 import type { ExploreResults } from './use-explore-results';
 
+/** They precede the catalogue's spots and are not virtualised. */
+const MAX_LISTED_MY_SPOT_COUNT = 3;
+
 export const ExploreList = memo(function ExploreListContent({
   results,
 }: {
@@ -27,20 +31,24 @@ export const ExploreList = memo(function ExploreListContent({
   const { t } = useTranslation();
   const { localizeText } = useFormatter();
   const openSpot = useOpenSpot();
+  const openMySpot = useOpenMySpot();
   const clearQueryAndFilters = useAppStore(
     'explore',
     state => state.clearQueryAndFilters,
   );
   useInitialPositionRequest();
   const { query, filters, listings, sort, matchedSpeciesBySpot } = results;
+  const mySpots =
+    query === '' ? [] : results.mySpots.slice(0, MAX_LISTED_MY_SPOT_COUNT);
+  const spotCount = listings.length + mySpots.length;
 
   return (
     <>
       <View style={styles.summary}>
         <View accessible aria-live="polite" style={styles.count}>
-          <CountPill count={listings.length} />
+          <CountPill count={spotCount} />
           <Text variant="label">
-            {t('explore.spotNoun', { count: listings.length })}
+            {t('explore.spotNoun', { count: spotCount })}
           </Text>
         </View>
         <SortButton sort={sort} availableSorts={results.availableSorts} />
@@ -60,17 +68,26 @@ export const ExploreList = memo(function ExploreListContent({
             />
           );
         }}
-        ListHeaderComponent={<ConditionsNotice style={styles.notice} />}
+        ListHeaderComponent={
+          <>
+            <ConditionsNotice style={styles.notice} />
+            {mySpots.map(spot => (
+              <MySpotRow key={spot.id} spot={spot} onPress={openMySpot} />
+            ))}
+          </>
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="map-search-outline"
-            title={t('explore.empty.title')}
-            message={t('explore.empty.message')}
-            action={{
-              label: t('explore.empty.clear'),
-              onPress: clearQueryAndFilters,
-            }}
-          />
+          spotCount > 0 ? null : (
+            <EmptyState
+              icon="map-search-outline"
+              title={t('explore.empty.title')}
+              message={t('explore.empty.message')}
+              action={{
+                label: t('explore.empty.clear'),
+                onPress: clearQueryAndFilters,
+              }}
+            />
+          )
         }
       />
     </>

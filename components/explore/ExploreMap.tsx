@@ -1,14 +1,14 @@
-import type { Spot } from '@sumbi/models/catalog';
 import { memo, useState, type ComponentType } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppStore, type MapViewProps } from '../common';
+import { useOpenMySpot } from '../my-spots';
 import { useOpenSpot } from '../spots';
 import { ClusterSheet } from './ClusterSheet';
 import { MapControls } from './MapControls';
 import type { ExploreResults } from './use-explore-results';
 import { useMapCamera } from './use-map-camera';
 import { useMapMarkers } from './use-map-markers';
-import { useMappedSpots } from './use-mapped-spots';
+import { useMappedSpots, type MappedSpot } from './use-mapped-spots';
 
 interface ExploreMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -20,11 +20,13 @@ interface ExploreMapProps {
 function ExploreMapContent({ MapView, results, isVisible }: ExploreMapProps) {
   const setRegion = useAppStore('explore', state => state.setRegion);
   const openSpot = useOpenSpot();
-  const [clusterSpots, setClusterSpots] = useState<Spot[]>();
+  const openMySpot = useOpenMySpot();
+  const [clusterSpots, setClusterSpots] = useState<MappedSpot[]>();
   const camera = useMapCamera(results);
   const spots = useMappedSpots(results, isVisible, camera.showSearchResults);
   const markers = useMapMarkers(spots, {
     onPressSpot: openSpot,
+    onPressMySpot: openMySpot,
     onPressCluster: expansion =>
       expansion.type === 'zoom'
         ? camera.showRegion(expansion.region)

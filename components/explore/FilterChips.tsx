@@ -11,6 +11,7 @@ export function FilterChips({ onOpenFilters }: { onOpenFilters(): void }) {
   const filters = useAppStore('explore', state => state.filters);
   const updateFilters = useAppStore('explore', state => state.updateFilters);
   const activeFilters = listActiveFilters(filters, speciesById, formatter, t);
+  const title = t('explore.filters.title');
 
   return (
     <ChipRow>
@@ -21,7 +22,11 @@ export function FilterChips({ onOpenFilters }: { onOpenFilters(): void }) {
       />
       <Chip
         icon="tune-variant"
-        label={t('explore.filters.title')}
+        label={
+          activeFilters.length === 0
+            ? title
+            : `${title} · ${activeFilters.length}`
+        }
         onPress={onOpenFilters}
       />
       {activeFilters.map(({ label, changes }) => (

@@ -59,7 +59,7 @@ export function MapControls({ results, onLocate }: MapControlsProps) {
           style={[styles.floating, styles.locateButton]}
         />
       </View>
-      {resultCount === 0 ? (
+      {resultCount === 0 && results.mySpots.length === 0 ? (
         <View style={styles.floating}>
           <Notice
             icon="map-search-outline"

@@ -1,6 +1,7 @@
 import type { SiteType, Species, Spot } from '@sumbi/models/catalog';
 import {
   createSpotSearchIndex,
+  EMPTY_FILTERS,
   filterListings,
   listAvailableSorts,
   matchSpots,
@@ -10,11 +11,13 @@ import {
   type SpotListing,
   type SpotSort,
 } from '@sumbi/models/explore';
-import { memoize } from 'es-toolkit';
+import type { MySpot } from '@sumbi/models/records';
+import { isEqual, memoize } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTRY_NAMES } from '../../services/country-names';
 import { useAppStore, useFormatter } from '../common';
+import { useMySpotSearch } from '../my-spots';
 import { useSpotListings } from '../spots';
 
 export interface ExploreResults {
@@ -22,6 +25,8 @@ export interface ExploreResults {
   query: string;
   filters: SpotFilters;
   listings: SpotListing[];
+  /** The user's spots that match the query. Any filter hides them, because they lack most filtered facts. */
+  mySpots: MySpot[];
   sort: SpotSort;
   availableSorts: SpotSort[];
   matchedSpeciesBySpot: ReadonlyMap<Spot, Species> | undefined;
@@ -68,6 +73,7 @@ export function useExploreResults(): ExploreResults {
       }),
     [spots, species, t],
   );
+  const mySpots = useMySpotSearch(query);
 
   return useMemo(() => {
     const matches = query === '' ? undefined : matchSpots(searchIndex, query);
@@ -76,10 +82,19 @@ export function useExploreResults(): ExploreResults {
       filters,
       sort,
       availableSorts,
+      mySpots: isEqual(filters, EMPTY_FILTERS) ? mySpots : [],
       matchedSpeciesBySpot: matches?.speciesBySpot,
       listings: matches
         ? selectMatches(filteredListings, matches, sort)
         : filteredListings,
     };
-  }, [searchIndex, filteredListings, query, filters, sort, availableSorts]);
+  }, [
+    searchIndex,
+    filteredListings,
+    query,
+    filters,
+    sort,
+    availableSorts,
+    mySpots,
+  ]);
 }

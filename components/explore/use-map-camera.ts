@@ -5,6 +5,7 @@ import {
   hasPanned,
   type MapRegion,
 } from '@sumbi/models/map';
+import { hasPosition } from '@sumbi/models/my-spots';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppStore, type MapViewHandle } from '../common';
 import type { ExploreResults } from './use-explore-results';
@@ -18,7 +19,10 @@ export function useMapCamera(results: ExploreResults) {
   const shownSearchKeyRef = useRef('');
   // The species filter is a search by another route. The other filters narrow the current view.
   const searchKey = results.query + (results.filters.speciesId ?? '');
-  const listSpots = () => results.listings.map(({ spot }) => spot);
+  const listSpots = () => [
+    ...results.mySpots.filter(hasPosition),
+    ...results.listings.map(({ spot }) => spot),
+  ];
 
   function showRegion(newRegion: MapRegion) {
     mapRef.current?.animateToRegion(newRegion);
@@ -44,8 +48,8 @@ export function useMapCamera(results: ExploreResults) {
       showSurroundings(userPosition);
     }
   });
-  const hasPosition = userPosition !== undefined;
-  useEffect(() => showFirstPosition(), [hasPosition]);
+  const hasUserPosition = userPosition !== undefined;
+  useEffect(() => showFirstPosition(), [hasUserPosition]);
 
   return {
     mapRef,

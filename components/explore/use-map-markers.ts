@@ -1,4 +1,3 @@
-import type { Spot } from '@sumbi/models/catalog';
 import type { ScoreStatus } from '@sumbi/models/conditions';
 import { listStatusShares } from '@sumbi/models/explore';
 import { createClusterIndex, type ClusterExpansion } from '@sumbi/models/map';
@@ -12,15 +11,18 @@ import {
   type MapMarker,
 } from '../common';
 import { getScoreColor, useConditionsText } from '../conditions';
+import { createMySpotMarker } from '../my-spots';
 import {
   createClusterMarker,
   createPinMarker,
   createUserMarker,
 } from '../spots';
+import { isMySpot, type MappedSpot } from './use-mapped-spots';
 
 interface MarkerHandlers {
   onPressSpot(spotId: string): void;
-  onPressCluster(expansion: ClusterExpansion<Spot>): void;
+  onPressMySpot(spotId: string): void;
+  onPressCluster(expansion: ClusterExpansion<MappedSpot>): void;
 }
 
 /** Marks the statuses that the number alone would misrepresent. */
@@ -39,8 +41,8 @@ function getPinIcon(
 
 /** Returns the markers of the current viewport: the user's position, clusters and scored pins. */
 export function useMapMarkers(
-  spots: readonly Spot[],
-  { onPressSpot, onPressCluster }: MarkerHandlers,
+  spots: readonly MappedSpot[],
+  { onPressSpot, onPressMySpot, onPressCluster }: MarkerHandlers,
 ): MapMarker[] {
   const { t } = useTranslation();
   const { localizeText } = useFormatter();
@@ -68,6 +70,12 @@ export function useMapMarkers(
     }),
   );
   const pinMarkers = points.map(spot => {
+    if (isMySpot(spot)) {
+      return createMySpotMarker(spot, {
+        accessibilityLabel: t('mySpots.pinLabel', { name: spot.name }),
+        onPress: () => onPressMySpot(spot.id),
+      });
+    }
     const { score = null, status = 'unscored' } = views.get(spot.id) ?? {};
     const name = localizeText(spot.name);
     return createPinMarker(

@@ -6,6 +6,7 @@ import { RefreshControl } from 'react-native';
 import { PAGE_MARGIN, TYPOGRAPHY, useTheme } from '../../stylesheets/theme';
 import { EmptyState, ScrollScreen, useAppStore, useFormatter } from '../common';
 import { ConditionsSection, useSpotConditions } from '../conditions';
+import { LogDiveButton, SpotDivesSection } from '../logbook';
 import type { ScreenProps } from '../navigation';
 import { ReviewsSection } from '../reviews';
 import { useSpotListings } from '../spots';
@@ -33,6 +34,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
 
   return (
     <ScrollScreen
+      footer={<LogDiveButton spotId={spot.id} />}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent: { contentOffset } }) =>
         setIsNameHidden(contentOffset.y > TITLE_SCROLL_OFFSET)
@@ -53,6 +55,7 @@ function SpotDetail({ spot }: { spot: Spot }) {
       <AboutSection spot={spot} />
       <BestMonthsSection listing={listing} />
       <SpeciesSection spot={spot} />
+      <SpotDivesSection spotId={spot.id} />
       <ReviewsSection spotId={spot.id} />
       <LocationSection
         position={spot}

@@ -44,6 +44,7 @@ export function ClusterCircle({ count, shares }: ClusterCircleProps) {
       <Text
         variant={count < 100 ? 'label' : 'small'}
         weight="bold"
+        color="onPrimary"
         allowFontScaling={false}
         style={styles.count}
       >

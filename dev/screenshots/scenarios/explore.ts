@@ -2,6 +2,8 @@ import { HOUR_MS } from '@sumbi/models/conditions';
 import { createRegionAround, type MapRegion } from '@sumbi/models/map';
 import type { Scenario, ScenarioContext } from '../scenario';
 
+/** The map follows a search after a debounce. */
+const MAP_UPDATE_MS = 1000;
 const EAST_ASIA = { lat: 29, lon: 130, latDelta: 24, lonDelta: 24 };
 const GOZO = createRegionAround({ lat: 36.0531, lon: 14.1887 }, 0.05);
 
@@ -11,6 +13,7 @@ async function openMap({ page, openApp }: ScenarioContext, region: MapRegion) {
     JSON.stringify(region),
   );
   await openApp({ name: 'Explore' });
+  await page.getByText('Sample data').waitFor();
 }
 
 export const map: Scenario = async context => {
@@ -20,6 +23,7 @@ export const map: Scenario = async context => {
   await pressControl(t('explore.location.locate'));
   await captureScreen('explore-map-located');
   await page.getByRole('searchbox').fill('fiji');
+  await page.waitForTimeout(MAP_UPDATE_MS);
   await captureScreen('explore-map-search');
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen('explore-map-empty');

@@ -161,7 +161,11 @@ export function matchSpots(index: SpotSearchIndex, query: string): SpotMatches {
     ranksBySpot: rankMatches(index.spotIndex, query),
     speciesBySpot: new Map(),
   };
-  for (const species of findSpecies(index, query)) {
+  // A lone letter occurs in most species names. A lone Chinese character is a word.
+  const foundSpecies = /^[a-zㄱ-ㅎ]$/i.test(query)
+    ? []
+    : findSpecies(index, query);
+  for (const species of foundSpecies) {
     const spots = index.spotsBySpeciesId.get(species.id) ?? [];
     addSpeciesMatches(matches, species, spots);
   }
