@@ -42,8 +42,3 @@ export async function saveDive() {
   await pressControl('Save dive');
   await screen.findByRole('button', { name: 'Delete dive' });
 }
-
-/** Returns the rows of the visible dive list, from top to bottom. */
-export function findDiveRows() {
-  return screen.findAllByRole('button', { name: /^Dive #/ });
-}

@@ -111,6 +111,7 @@ export function LogForm({
       footer={
         <Button
           label={t('logEditor.save')}
+          isBusy={mediaDraft.isPicking}
           disabled={isLogbookFull || savedLogId !== undefined}
           onPress={form.submitForm}
         />

@@ -1,5 +1,9 @@
+import type { Page } from 'playwright-core';
 import { getSampleId } from '../../sample-data';
 import type { Scenario } from '../scenario';
+
+const enterText = (page: Page, label: string, text: string) =>
+  page.getByRole('textbox', { name: label, exact: true }).fill(text);
 
 export const empty: Scenario = async ({ signIn, openApp, captureScreen }) => {
   await openApp({ name: 'Logbook' });
@@ -13,6 +17,7 @@ export const list: Scenario = async context => {
   const { page, t, pressControl, captureScreen } = context;
   await context.signIn('sample');
   await context.openApp({ name: 'Logbook' });
+  await page.getByRole('searchbox').waitFor();
   await captureScreen('logbook');
   await page.getByRole('searchbox').fill('zzz');
   await captureScreen('logbook-no-results');
@@ -28,6 +33,7 @@ export const detail: Scenario = async context => {
   const { t, openApp, pressControl, scrollToText, captureScreen } = context;
   await context.signIn('sample');
   await openApp({ name: 'LogDetail', params: { logId: getSampleId(48) } });
+  await context.page.getByTestId('dive-schematic').waitFor();
   await captureScreen('log-detail');
   await scrollToText(t('logbook.fields.speciesIds'));
   await captureScreen('log-detail-species');
@@ -40,11 +46,9 @@ export const detail: Scenario = async context => {
 export const editor: Scenario = async context => {
   const { page, t, openApp, pressControl, scrollToText, captureScreen } =
     context;
-  const enterText = (label: string, text: string) =>
-    page.getByRole('textbox', { name: label, exact: true }).fill(text);
-
   await context.signIn('sample');
   await openApp({ name: 'Logbook' });
+  await page.getByRole('searchbox').waitFor();
   await pressControl(t('logbook.logDive'));
   await captureScreen('log-editor');
   await pressControl(t('logbook.fields.spotId'));
@@ -59,8 +63,8 @@ export const editor: Scenario = async context => {
   await scrollToText(t('logbook.fields.speciesIds'));
   await captureScreen('log-editor-equipment');
 
-  await enterText(t('logbook.fields.maxDepthM'), '15');
-  await enterText(t('logbook.fields.avgDepthM'), '20');
+  await enterText(page, t('logbook.fields.maxDepthM'), '15');
+  await enterText(page, t('logbook.fields.avgDepthM'), '20');
   await scrollToText(t('logEditor.equipment'));
   await pressControl(t('logEditor.save'));
   await captureScreen('log-editor-errors');
@@ -68,10 +72,19 @@ export const editor: Scenario = async context => {
   await openApp({ name: 'Logbook' });
   await captureScreen('logbook-draft');
   await pressControl(t('logbook.draft.continue'));
-  await enterText(t('logbook.fields.avgDepthM'), '14');
-  await enterText(t('logbook.fields.durationMin'), '45');
   await captureScreen('log-editor-draft');
+};
+
+export const offline: Scenario = async context => {
+  const { page, t, pressControl, captureScreen } = context;
+  await context.signIn('empty');
+  await context.openApp({ name: 'Logbook' });
+  await pressControl(t('logbook.logFirstDive'));
   await page.context().setOffline(true);
+  await pressControl(t('logbook.fields.spotId'));
+  await page.getByRole('radio').first().click();
+  await enterText(page, t('logbook.fields.maxDepthM'), '18');
+  await enterText(page, t('logbook.fields.durationMin'), '45');
   await pressControl(t('logEditor.save'));
   await captureScreen('log-detail-offline');
   await pressControl(t('common.back'));

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import type { Spot } from '../catalog';
 import type { LocalizedText } from '../language';
 import type { DiveLog } from '../records';
-import { createSearchIndex, rankMatches } from '../search';
+import { createQueryPredicate, createSearchText } from '../search';
 import type { NumberedDive } from './numbering';
 
 /**
@@ -14,19 +14,30 @@ export function createDiveSearch(
   spotsById: ReadonlyMap<string, Pick<Spot, 'name' | 'regionName' | 'aliases'>>,
   countryNames: Record<string, LocalizedText>,
 ) {
-  // Indexing is the slow step, so each log is indexed once.
-  const getLogIndex = memoize((log: DiveLog) => {
-    const { name, regionName, aliases = [] } = spotsById.get(log.spotId) ?? {};
-    const translations = [
-      name,
-      regionName,
-      countryNames[log.countryCode ?? ''],
-    ].flatMap(text => Object.values(text ?? {}));
-    const { spotName, buddy, notes, suit, gear } = log;
-    return createSearchIndex([log], () => [
-      [spotName, ...aliases, ...translations, buddy, notes, suit, gear],
-    ]);
-  });
+  // Normalizing is the slow step, so each spot and each log is normalized once.
+  const getSpotText = memoize(
+    ({ spotId, spotName, countryCode }: DiveLog) => {
+      const { name, regionName, aliases = [] } = spotsById.get(spotId) ?? {};
+      const translations = [
+        name,
+        regionName,
+        countryNames[countryCode ?? ''],
+      ].flatMap(text => Object.values(text ?? {}));
+      return createSearchText([spotName, ...aliases, ...translations]);
+    },
+    { getCacheKey: log => `${log.spotId} ${log.countryCode} ${log.spotName}` },
+  );
+  const textsByLog = new WeakMap<DiveLog, string>();
+
+  function getLogText(log: DiveLog): string {
+    let text = textsByLog.get(log);
+    if (text === undefined) {
+      const { buddy, notes, suit, gear } = log;
+      text = getSpotText(log) + createSearchText([buddy, notes, suit, gear]);
+      textsByLog.set(log, text);
+    }
+    return text;
+  }
 
   return function searchDives(
     dives: readonly NumberedDive[],
@@ -37,12 +48,10 @@ export function createDiveSearch(
       return dives;
     }
     const queriedNumber = Number(trimmedQuery.replace(/^#/, ''));
-    const matches = rankMatches(
-      dives.flatMap(({ log }) => getLogIndex(log)),
-      trimmedQuery,
-    );
+    const hasTerms = createQueryPredicate(trimmedQuery, 'anywhere');
     return dives.filter(
-      ({ log, diveNumber }) => diveNumber === queriedNumber || matches.has(log),
+      ({ log, diveNumber }) =>
+        diveNumber === queriedNumber || hasTerms(getLogText(log)),
     );
   };
 }

@@ -29,6 +29,11 @@ type TermPosition = 'anywhere' | 'wordStart' | 'wholeWord';
 
 type TextPredicate = (text: string) => boolean;
 
+/** Returns the text that a query predicate tests. Such texts can be concatenated. */
+export function createSearchText(texts: TextGroup): string {
+  return ` ${normalizeText(texts.join(' ')).replace(SPACES_BEFORE_CJK, '')}`;
+}
+
 /** `getTextGroups` returns an item's texts by descending importance, such as `[names, [region]]`. */
 export function createSearchIndex<Item>(
   items: readonly Item[],
@@ -38,8 +43,7 @@ export function createSearchIndex<Item>(
     const cumulativeTexts: string[] = [];
     let fullText = '';
     for (const group of getTextGroups(item)) {
-      const groupText = normalizeText(group.join(' '));
-      fullText += ` ${groupText.replace(SPACES_BEFORE_CJK, '')}`;
+      fullText += createSearchText(group);
       cumulativeTexts.push(fullText);
     }
     return { item, cumulativeTexts, fullText };
@@ -79,7 +83,8 @@ function combinePredicates(
   return text => first(text) && second(text);
 }
 
-function createQueryPredicate(
+/** Tests whether a result of `createSearchText` contains every term of `query`. */
+export function createQueryPredicate(
   query: string,
   position: TermPosition,
 ): TextPredicate {
