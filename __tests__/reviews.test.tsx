@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   enterText,
   pressControl,
@@ -188,6 +188,25 @@ describe('reading', () => {
     await act(async () => device.setNetwork({ isOnline: true }));
 
     expect(await screen.findByText('Strong current.')).toBeOnTheScreen();
+  });
+
+  test('the end of the list requests the next page', async () => {
+    await runQuery(
+      `INSERT INTO reviews (spot_id, stars, text, created_at, updated_at)
+      SELECT 'kr-munseom', 3, '', now(), now() FROM generate_series(1, 20)`,
+    );
+    const device = await renderAsGuest(SPOT_DETAIL);
+    await pressControl('See all reviews');
+
+    await pressControl('Show more reviews');
+
+    await waitFor(() =>
+      expect(device.calls.responses).toContainEqual({
+        method: 'get',
+        path: expect.stringContaining('/reviews?cursor='),
+        status: 200,
+      }),
+    );
   });
 
   test("a deleted author is a former diver in the reader's language", async () => {

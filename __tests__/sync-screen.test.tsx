@@ -95,6 +95,14 @@ test('the notice on Profile leads to the cause of a rejection', async () => {
   expect(await screen.findByText(/are in the future/)).toBeOnTheScreen();
 });
 
+test('correcting a rejected log opens the editor with its values', async () => {
+  await launchWithChanges(saveFutureLog);
+
+  await pressControl('Correct');
+
+  expect(await screen.findByDisplayValue('23.5')).toBeOnTheScreen();
+});
+
 test('an edit of a deleted record can be saved as new', async () => {
   const { email } = await launchWithChanges(editDeletedSpot);
 
