@@ -17,10 +17,10 @@ export const TIER_COLORS: Record<
 /** The disc behind a badge's white icon. */
 export const METRIC_COLORS: Record<AchievementMetric, string> = {
   dives: '#0672B0',
-  countries: '#0B7F55',
-  species: '#D2532B',
+  countries: '#2F7D32',
+  species: '#0A7F8C',
   maxDepth: '#27409B',
-  bottomTimeMin: '#0A7F8C',
+  bottomTimeMin: '#A82F2F',
   reviews: '#B83772',
   mySpots: '#6E45B8',
 };

@@ -91,5 +91,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.large,
     backgroundColor: colors.surface,
   },
-  title: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -8 },
+  title: { flexGrow: 1, justifyContent: 'center', marginHorizontal: -4 },
 }));

@@ -9,6 +9,7 @@ import {
   Text,
   useAppStore,
 } from '../common';
+import { FirstSyncPlaceholder } from '../sync';
 import { AchievementGrid } from './AchievementGrid';
 
 export function AchievementsScreen() {
@@ -20,7 +21,18 @@ export function AchievementsScreen() {
   const unlockedCount = progressList.filter(isUnlocked).length;
   const totalCount = progressList.length;
   const summary = t('achievements.summary', { unlockedCount, totalCount });
+  const isFirstSyncIncomplete = useAppStore(
+    'records',
+    state => state.lastSyncedAt === null,
+  );
 
+  if (unlockedCount === 0 && isFirstSyncIncomplete) {
+    return (
+      <ScrollScreen hasMargin={false}>
+        <FirstSyncPlaceholder />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen>
       <View style={styles.summary}>

@@ -16,7 +16,7 @@ export function SortButton({ sort, onChange }: SortButtonProps) {
   return (
     <>
       <IconButton
-        icon="sort"
+        icon="sort-variant"
         color="onPrimary"
         label={title}
         onPress={() => setIsSheetOpen(true)}

@@ -17,7 +17,7 @@ interface SpeciesOverviewProps {
 function SpeciesFacts({ species }: { species: Species }) {
   const { t } = useTranslation();
   const { formatMeasure, language } = useFormatter();
-  const { category, maxLengthCm, biogeographicRealms, names } = species;
+  const { category, maxLengthCm, names } = species;
   const size =
     maxLengthCm < CM_PER_METER
       ? formatMeasure('bodyLength', maxLengthCm)
@@ -33,11 +33,6 @@ function SpeciesFacts({ species }: { species: Species }) {
       </FactRow>
       <FactRow label={t('encyclopedia.size')}>
         {t('encyclopedia.maxSize', { size })}
-      </FactRow>
-      <FactRow label={t('encyclopedia.range')}>
-        {biogeographicRealms
-          .map(realm => t(`encyclopedia.realms.${realm}`))
-          .join(t('encyclopedia.rangeSeparator'))}
       </FactRow>
       {otherLanguages.map(other => (
         <FactRow key={other} label={LANGUAGE_NAMES[other]}>

@@ -46,7 +46,7 @@ export function SpeciesSpotsHeading({
         </Text>
       ) : (
         <Notice
-          icon="sort"
+          icon="sort-variant"
           message={t('encyclopedia.spots.sort.score')}
           action={{
             label: t('encyclopedia.spots.locate'),

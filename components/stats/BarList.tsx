@@ -54,7 +54,7 @@ export function BarList({
 const useStyles = createThemedStyles(colors => ({
   list: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  label: { width: '22%' },
+  label: { width: '26%' },
   track: { flex: 1, borderRadius: 3, backgroundColor: colors.surface },
   bar: { height: 18, borderRadius: 3, backgroundColor: colors.accent },
   count: { minWidth: 36 },

@@ -24,13 +24,13 @@ export function FigureGrid({ figures }: { figures: Figure[] }) {
               aria-label={t('stats.figure', { label, value })}
               style={styles.figure}
             >
-              <View style={styles.heading}>
+              <Text variant="figure">{value}</Text>
+              <View style={styles.caption}>
                 <Icon name={icon} size={16} />
                 <Text variant="small" color="accent" style={styles.label}>
                   {label}
                 </Text>
               </View>
-              <Text variant="figure">{value}</Text>
             </View>
           ))}
         </View>
@@ -42,7 +42,7 @@ export function FigureGrid({ figures }: { figures: Figure[] }) {
 const styles = StyleSheet.create({
   grid: { gap: 16 },
   row: { flexDirection: 'row', gap: 6 },
-  figure: { flex: 1, gap: 2, justifyContent: 'space-between' },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  figure: { flex: 1, gap: 2 },
+  caption: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
   label: { flex: 1 },
 });

@@ -28,6 +28,8 @@ export const guest: Scenario = async ({
 };
 
 export const collected: Scenario = async ({
+  page,
+  pressControl,
   t,
   signIn,
   openApp,
@@ -36,9 +38,12 @@ export const collected: Scenario = async ({
 }) => {
   await signIn('sample');
   await openApp({ name: 'Collection' });
+  await page.getByText(t('encyclopedia.collection.sightings')).waitFor();
   await captureScreen('collection');
   await openApp({ name: 'Encyclopedia' });
   await captureScreen('encyclopedia');
+  await pressControl(t('encyclopedia.categories.cephalopod'), 'radio');
+  await captureScreen('encyclopedia-category');
   await openApp({
     name: 'SpeciesDetail',
     params: { speciesId: 'green-turtle' },
@@ -49,6 +54,7 @@ export const collected: Scenario = async ({
 };
 
 export const empty: Scenario = async ({
+  page,
   t,
   signIn,
   openApp,
@@ -58,7 +64,10 @@ export const empty: Scenario = async ({
 }) => {
   await signIn('empty');
   await openApp({ name: 'Collection' });
+  await page.getByText(t('encyclopedia.collection.empty.title')).waitFor();
   await captureScreen('collection-empty');
+  await pressControl(t('encyclopedia.open'));
+  await captureScreen('encyclopedia-uncollected');
   await openApp({
     name: 'SpeciesDetail',
     params: { speciesId: 'whale-shark' },

@@ -1,6 +1,7 @@
 import type { Scenario } from '../scenario';
 
 export const populated: Scenario = async ({
+  page,
   t,
   signIn,
   openApp,
@@ -10,6 +11,7 @@ export const populated: Scenario = async ({
 }) => {
   await signIn('sample');
   await openApp({ name: 'Profile' });
+  await page.getByText(t('stats.seeAll')).waitFor();
   await captureScreen('profile');
   await scrollToText(t('encyclopedia.collection.title'));
   await captureScreen('profile-collection');
@@ -29,6 +31,7 @@ export const achievements: Scenario = async ({
 }) => {
   await signIn('sample');
   await openApp({ name: 'Achievements' });
+  await page.getByText(t('achievements.metrics.species')).first().waitFor();
   await captureScreen('achievements');
   await scrollToText(t('achievements.metrics.species'));
   await captureScreen('achievements-tiers');
@@ -39,9 +42,16 @@ export const achievements: Scenario = async ({
   await captureScreen('achievement-sheet');
 };
 
-export const empty: Scenario = async ({ signIn, openApp, captureScreen }) => {
+export const empty: Scenario = async ({
+  page,
+  t,
+  signIn,
+  openApp,
+  captureScreen,
+}) => {
   await signIn('empty');
   await openApp({ name: 'Profile' });
+  await page.getByText(t('stats.empty.message')).waitFor();
   await captureScreen('profile-empty');
   await openApp({ name: 'Stats' });
   await captureScreen('stats-empty');

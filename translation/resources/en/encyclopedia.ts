@@ -35,23 +35,6 @@ export const encyclopedia = {
   category: 'Category',
   size: 'Size',
   maxSize: 'Up to {{size}}',
-  range: 'Range',
-  rangeSeparator: ', ',
-  realms: {
-    arctic: 'Arctic',
-    temperateNorthernAtlantic: 'Temperate North Atlantic',
-    temperateNorthernPacific: 'Temperate North Pacific',
-    tropicalAtlantic: 'Tropical Atlantic',
-    westernIndoPacific: 'Western Indo-Pacific',
-    centralIndoPacific: 'Central Indo-Pacific',
-    easternIndoPacific: 'Central Pacific islands',
-    tropicalEasternPacific: 'Tropical Eastern Pacific',
-    temperateSouthAmerica: 'Temperate South America',
-    temperateSouthernAfrica: 'Southern Africa',
-    temperateAustralasia: 'Temperate Australasia',
-    southernOcean: 'Southern Ocean',
-    freshwater: 'Inland waters',
-  },
   hazards: {
     venomousSpines: 'Venomous spines. Watch where you put your hands and feet.',
     venomousBite:
@@ -64,7 +47,7 @@ export const encyclopedia = {
       'Large and powerful. Give it room, and stay clear of its tail.',
   },
   spots: {
-    title: 'Where to see it',
+    title: 'Dive spots',
     showOnMap: 'Show on map',
     sort: {
       distance: 'Nearest first',

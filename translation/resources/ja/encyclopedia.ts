@@ -37,23 +37,6 @@ export const encyclopedia: Translation<typeof english> = {
   category: '分類',
   size: '大きさ',
   maxSize: '最大 {{size}}',
-  range: '分布',
-  rangeSeparator: '、',
-  realms: {
-    arctic: '北極海',
-    temperateNorthernAtlantic: '北大西洋の温帯域',
-    temperateNorthernPacific: '北太平洋の温帯域',
-    tropicalAtlantic: '大西洋の熱帯域',
-    westernIndoPacific: 'インド太平洋西部',
-    centralIndoPacific: 'インド太平洋中部',
-    easternIndoPacific: '中部太平洋の島々',
-    tropicalEasternPacific: '東太平洋の熱帯域',
-    temperateSouthAmerica: '南米の温帯域',
-    temperateSouthernAfrica: 'アフリカ南部',
-    temperateAustralasia: 'オーストララシアの温帯域',
-    southernOcean: '南極海',
-    freshwater: '内陸の水域',
-  },
   hazards: {
     venomousSpines:
       '毒のあるトゲを持ちます。手や足をつく場所に注意してください。',

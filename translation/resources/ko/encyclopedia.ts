@@ -37,23 +37,6 @@ export const encyclopedia: Translation<typeof english> = {
   category: '분류',
   size: '크기',
   maxSize: '최대 {{size}}',
-  range: '분포',
-  rangeSeparator: ', ',
-  realms: {
-    arctic: '북극해',
-    temperateNorthernAtlantic: '온대 북대서양',
-    temperateNorthernPacific: '온대 북태평양',
-    tropicalAtlantic: '열대 대서양',
-    westernIndoPacific: '서부 인도·태평양',
-    centralIndoPacific: '중부 인도·태평양',
-    easternIndoPacific: '중부 태평양 섬',
-    tropicalEasternPacific: '열대 동태평양',
-    temperateSouthAmerica: '온대 남아메리카',
-    temperateSouthernAfrica: '아프리카 남부',
-    temperateAustralasia: '온대 오스트랄라시아',
-    southernOcean: '남극해',
-    freshwater: '내륙 수역',
-  },
   hazards: {
     venomousSpines: '독가시가 있습니다. 손과 발을 짚는 곳을 조심하세요.',
     venomousBite:
