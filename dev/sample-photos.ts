@@ -14,7 +14,7 @@ const SPECIES_IMAGE_DIRECTORY = path.join(
   __dirname,
   '../catalog/species-images',
 );
-const DIVE_NUMBERS = [48, 46];
+const DIVE_NUMBERS = [48, 44];
 /** The surface and depth colours of each of a dive's photos. */
 const WATER_COLORS = [
   ['#5CCBF2', '#07507F'],

@@ -12,6 +12,7 @@ import { PhotoPage, VideoPage } from './ViewerPages';
 /** The current page and its neighbours. Each holds a full-resolution bitmap. */
 const MOUNTED_PAGE_COUNT = 3;
 const PAGE_GAP = 16;
+const MAX_ZOOM_SCALE = 4;
 
 export function MediaViewerScreen({
   navigation,
@@ -75,6 +76,7 @@ export function MediaViewerScreen({
           initialIndex={initialIndex}
           windowSize={MOUNTED_PAGE_COUNT}
           gap={PAGE_GAP}
+          maxScale={MAX_ZOOM_SCALE}
           tapOnEdgeToItem={false}
           onIndexChange={setCurrentIndex}
         />
