@@ -81,7 +81,12 @@ export function ColumnMapping({ table, answers }: ColumnMappingProps) {
           />
         ))}
         <Section title={t('importExport.columns.section')}>
-          <Text color="secondaryText">{t('importExport.columns.hint')}</Text>
+          <Text color="secondaryText">
+            {t('importExport.columns.hint', {
+              mappedCount: table.columns.filter(column => column.field).length,
+              totalCount: table.columns.length,
+            })}
+          </Text>
         </Section>
       </View>
       <ColumnList table={table} />

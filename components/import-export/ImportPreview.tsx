@@ -74,6 +74,7 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
         data={items}
         renderItem={renderRow}
         ListHeaderComponent={heading}
+        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { convertDate, parseDate, type CsvQuestion } from '@sumbi/models/import';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SegmentedControl, Text, useFormatter } from '../common';
+import { View } from 'react-native';
+import { Chip, ChipGroup, Text, useFormatter } from '../common';
 
 type Answer = CsvQuestion['options'][number];
 
@@ -44,7 +44,7 @@ export function QuestionField({
   }
 
   return (
-    <View style={styles.field}>
+    <View role="radiogroup">
       <Text weight="medium">
         {t(
           `importExport.questions.${isClockDuration ? 'clockDuration' : topic}`,
@@ -53,14 +53,18 @@ export function QuestionField({
           },
         )}
       </Text>
-      <SegmentedControl
-        options={options}
-        value={answer ?? null}
-        getLabel={getOptionLabel}
-        onChange={onChange}
-      />
+      <ChipGroup>
+        {options.map(option => (
+          <Chip
+            key={option}
+            role="radio"
+            icon={option === answer ? 'radiobox-marked' : 'radiobox-blank'}
+            label={getOptionLabel(option)}
+            isSelected={option === answer}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </ChipGroup>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: 4 } });

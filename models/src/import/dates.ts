@@ -29,6 +29,7 @@ const SERIAL_EPOCH = '1899-12-30T00:00';
 /** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT_YEAR = 50;
 
+const ISO_DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(:\d\d)?$/;
 const AM_PATTERN = /a\.?m\.?|오전|午前|上午/;
 const PM_PATTERN = /p\.?m\.?|오후|午後|下午|晚上/;
 const UTC_OFFSET_PATTERN = /(z|utc|gmt)?([+-]\d{1,2}(:?\d{2})?)?$/;
@@ -136,14 +137,19 @@ export function getElapsedMin(startText: string, endText: string): number {
 }
 
 /**
- * Returns a log's `dateTime`, or an empty string, which fails validation, for unreadable text.
+ * Returns a log's `dateTime`, not yet validated, or an empty string for unreadable text.
  * `timeText` takes precedence over a time in `dateText`. Without either, the time is 00:00.
  */
 export function parseDateTime(
   dateText: string,
-  timeText?: string,
+  timeText = '',
   defaultOrder?: DateOrder,
 ): string {
+  // The common case skips normalization, which is a tenth of a large import's time.
+  const isoMatch = ISO_DATE_TIME_PATTERN.exec(`${dateText}T${timeText}`);
+  if (isoMatch) {
+    return isoMatch[1]!;
+  }
   const date = parseDate(dateText);
   const isoDate = date && convertDate(date, defaultOrder);
   const time = parseTime(timeText || date?.timeText || '00:00');

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
 import { getFieldErrors } from '../api';
 import type { Position } from '../geo';
 import {
@@ -14,18 +16,24 @@ import { mapInSteps, type Task } from './task';
 /** Bounds the memory of a file with very short entries. It allows for duplicates and unreadable rows. */
 const MAX_ENTRY_COUNT = 10 * MAX_RECORD_COUNT;
 
-/** Valid values for the fields that are set when a dive is saved, so that the log schema can check the others. */
-const UNSAVED_LOG = {
-  id: '00000000-0000-4000-8000-000000000000',
-  spotId: 'unmatched',
-  spotKind: 'mine',
-  spotName: 'unmatched',
-  countryCode: null,
-  createdAt: '2000-01-01T00:00:00.000Z',
-  updatedAt: '2000-01-01T00:00:00.000Z',
-} satisfies Partial<DiveLog>;
+/** The fields that `planImport` sets. */
+const PLANNED_FIELDS = [
+  'id',
+  'spotId',
+  'spotKind',
+  'spotName',
+  'countryCode',
+  'createdAt',
+  'updatedAt',
+] as const;
 
-export type DiveFields = Omit<DiveLog, keyof typeof UNSAVED_LOG>;
+export type DiveFields = Omit<DiveLog, (typeof PLANNED_FIELDS)[number]>;
+
+// zod's own `omit` refuses a schema with refinements. The log's refinements read none of the omitted fields.
+const diveFieldsSchema = z
+  .object(omit(diveLogSchema.shape, PLANNED_FIELDS))
+  .check(...(diveLogSchema.def.checks as z.core.$ZodCheck<DiveFields>[]));
+
 type DiveField = keyof DiveFields;
 
 const REQUIRED_FIELDS: DiveField[] = ['dateTime', 'maxDepthM', 'durationMin'];
@@ -122,37 +130,12 @@ export function parseIdentity(
   };
 }
 
-function pickDiveFields(log: DiveLog): DiveFields {
-  return {
-    dateTime: log.dateTime,
-    activity: log.activity,
-    maxDepthM: log.maxDepthM,
-    avgDepthM: log.avgDepthM,
-    durationMin: log.durationMin,
-    waterTempC: log.waterTempC,
-    visibilityM: log.visibilityM,
-    suit: log.suit,
-    tankL: log.tankL,
-    weightsKg: log.weightsKg,
-    startPressureBar: log.startPressureBar,
-    endPressureBar: log.endPressureBar,
-    oxygenPercent: log.oxygenPercent,
-    gear: log.gear,
-    buddy: log.buddy,
-    notes: log.notes,
-    speciesIds: log.speciesIds,
-    depthProfile: log.depthProfile,
-  };
-}
-
 /** An invalid required field skips the dive. Any other invalid field is removed or shortened. */
 function validateEntry(entry: DiveEntry): ParsedLogbook {
   const { row, fields, site, identity, sourceTexts } = entry;
-  const result = diveLogSchema.safeParse(
-    Object.assign({}, UNSAVED_LOG, fields),
-  );
+  const result = diveFieldsSchema.safeParse(fields);
   if (result.success) {
-    const dive = { row, fields: pickDiveFields(result.data), site, identity };
+    const dive = { row, fields: result.data, site, identity };
     return { dives: [dive], errors: [] };
   }
 

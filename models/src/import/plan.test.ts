@@ -44,6 +44,12 @@ describe('duplicates', () => {
     expect(planDives([row], { savedLogs }).newDives).toHaveLength(1);
   });
 
+  it('an invalid optional value of a duplicate is not reported', () => {
+    const table =
+      'Date,Depth (m),Duration,Visibility\n2026-03-01 23:59,18,45,100';
+    expect(planFileImport(table, { savedLogs }).errors).toEqual([]);
+  });
+
   it('equal dives within one file are all imported', () => {
     expect(
       planDives(['2025-03-04,18,45', '2025-03-04,18,45']).newDives,

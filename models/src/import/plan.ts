@@ -126,5 +126,15 @@ export function* planImport(
       `The account would have ${recordCount} logs or My Spots; the limit is ${MAX_RECORD_COUNT}.`,
     );
   }
-  return { newDives, newSpots, duplicates, errors: sortBy(errors, ['row']) };
+  const newRows = new Set(newDives.map(dive => dive.row));
+  // An omitted value matters only if its dive is imported.
+  const relevantErrors = errors.filter(
+    error => error.isDiveSkipped || newRows.has(error.row),
+  );
+  return {
+    newDives,
+    newSpots,
+    duplicates,
+    errors: sortBy(relevantErrors, ['row']),
+  };
 }

@@ -30,7 +30,7 @@ export const importExport = {
   columns: {
     title: 'Check your table',
     section: 'Columns',
-    hint: 'Tap a column to change what it holds.',
+    hint: 'Importing {{mappedCount}} of {{totalCount}}. Tap a column to change what it holds.',
     untitled: 'Column {{number}}',
     ignored: 'Not imported',
     missing: 'Choose the column for “{{field}}”.',

@@ -32,7 +32,7 @@ export const importExport: Translation<typeof english> = {
   columns: {
     title: '표 확인',
     section: '열',
-    hint: '열을 눌러 항목을 바꿀 수 있습니다.',
+    hint: '{{totalCount}}개 중 {{mappedCount}}개를 가져옵니다. 열을 눌러 항목을 바꿀 수 있습니다.',
     untitled: '{{number}}번째 열',
     ignored: '가져오지 않음',
     missing: '‘{{field}}’에 해당하는 열을 선택하세요.',
@@ -45,8 +45,8 @@ export const importExport: Translation<typeof english> = {
     temperature: '수온 ‘{{example}}’의 단위는 무엇인가요?',
     weight: '웨이트 ‘{{example}}’의 단위는 무엇인가요?',
     pressure: '압력 ‘{{example}}’의 단위는 무엇인가요?',
-    duration: '다이빙 시간 ‘{{example}}’의 단위는 무엇인가요?',
-    clockDuration: '다이빙 시간 ‘{{example}}’에서 첫 숫자의 단위는 무엇인가요?',
+    duration: '잠수 시간 ‘{{example}}’의 단위는 무엇인가요?',
+    clockDuration: '잠수 시간 ‘{{example}}’에서 첫 숫자의 단위는 무엇인가요?',
   },
   answers: {
     DMY: '일/월/년',
@@ -66,7 +66,7 @@ export const importExport: Translation<typeof english> = {
     country: '국가 또는 지역',
     maxDepthM: '최대 수심',
     avgDepthM: '평균 수심',
-    durationMin: '다이빙 시간',
+    durationMin: '잠수 시간',
     waterTempC: '수온',
     visibilityM: '시야',
     activity: '활동',
@@ -92,7 +92,7 @@ export const importExport: Translation<typeof english> = {
     title: '가져올 준비가 되었습니다',
     nothingNew: '새로 가져올 로그가 없습니다',
     row: '행',
-    mySpot: '내 포인트',
+    mySpot: '나의 포인트',
     newDives: {
       label: '새 로그',
       hint: '가져온 뒤에도 되돌릴 수 있습니다.',
@@ -109,7 +109,7 @@ export const importExport: Translation<typeof english> = {
       empty: '모든 항목을 읽었습니다.',
     },
     newSpots_other:
-      '{{count, number}}곳을 내 포인트에 추가합니다. 이름은 나중에 바꿀 수 있습니다.',
+      '{{count, number}}곳을 나의 포인트에 추가합니다. 이름은 나중에 바꿀 수 있습니다.',
     save_other: '로그 {{count, number}}개 가져오기',
   },
   reasons: {
@@ -133,7 +133,7 @@ export const importExport: Translation<typeof english> = {
     action: '되돌리기',
     title: '가져오기를 되돌릴까요?',
     message:
-      '가져온 로그와 그 로그에서만 쓰는 내 포인트를 삭제합니다. 다른 로그는 그대로 남습니다.',
+      '가져온 로그와 그 로그에서만 쓰는 나의 포인트를 삭제합니다. 다른 로그는 그대로 남습니다.',
     changed_other:
       '이 중 {{count, number}}개는 가져온 뒤 수정했거나 사진·동영상을 추가했습니다.',
     remove_other: '로그 {{count, number}}개 삭제',

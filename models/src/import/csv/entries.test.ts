@@ -26,6 +26,7 @@ const TABLES = {
   'a row of units': 'Date,Time,Depth,Duration\n,,(m),(min)\n2025-12-06,20:27,25.5,51',
   'field names as headers': 'dateTime,maxDepthM,duration_min\n2025-12-06T20:27,25.5,51',
   'an end time and no duration': 'Date,Time in,Time out,Depth (m)\n2025-12-06,20:27,21:18,25.5',
+  'start times under "Dive time"': 'Date,Dive time,Depth (m),Bottom time\n2025-12-06,20:27,25.5,51',
   'Korean headers': '날짜,입수 시간,최대수심(m),다이빙 시간(분)\n2025. 12. 6.,오후 8:27,25.5,51',
   'Japanese headers': '日付,エントリー時間,最大水深（ｍ）,潜水時間\n2025/12/6,20:27,25.5,51分',
   'Chinese headers': '日期,入水时间,最大深度（米）,潜水时长（分钟）\n2025年12月6日,20:27,25.5,51',

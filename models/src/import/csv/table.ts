@@ -13,6 +13,8 @@ const MAX_TITLE_ROW_COUNT = 20;
 const MIN_COLUMN_COUNT = 3;
 /** A longer row is the rest of the file after an unclosed quote. */
 const MAX_ROW_LENGTH = 500_000;
+/** From 4:00 to 23:59. An earlier value is more likely a duration in hours. */
+const TIME_OF_DAY_PATTERN = /^(0?[4-9]|1\d|2[0-3]):\d\d|[ap]m$/i;
 
 export interface CsvRow {
   /** The row number that a spreadsheet shows. */
@@ -92,6 +94,30 @@ function readUnitRow(row: CsvRow | undefined): string[] | undefined {
     : undefined;
 }
 
+/** "Dive time" is the start time if it holds times of day and another column has the duration. */
+function findStartTimeColumn({
+  columns,
+  rows,
+}: CsvTable): CsvColumn | undefined {
+  const durationColumns = columns.filter(
+    ({ field }) => field === 'durationMin',
+  );
+  if (
+    durationColumns.length < 2 ||
+    columns.some(({ field }) => field === 'time')
+  ) {
+    return undefined;
+  }
+  return durationColumns.find(({ index, unitText }) => {
+    const texts = compact(rows.map(({ cells }) => cells[index]));
+    return (
+      !unitText &&
+      texts.length > 0 &&
+      texts.every(text => TIME_OF_DAY_PATTERN.test(text))
+    );
+  });
+}
+
 function createTable(allRows: CsvRow[], isTerminated: boolean): CsvTable {
   const { headers, rows } = splitAtHeader(allRows);
   const unitTexts = readUnitRow(rows[0]);
@@ -99,7 +125,7 @@ function createTable(allRows: CsvRow[], isTerminated: boolean): CsvTable {
   if (dataRows.length === 0) {
     throw new ImportFileError('noDives', 'The table has no data rows.');
   }
-  return {
+  const table = {
     columns: createColumns(headers).map(column => ({
       ...column,
       unitText: column.unitText ?? (unitTexts?.[column.index] || undefined),
@@ -107,6 +133,8 @@ function createTable(allRows: CsvRow[], isTerminated: boolean): CsvTable {
     rows: dataRows,
     isTerminated,
   };
+  const timeColumn = findStartTimeColumn(table);
+  return timeColumn ? mapColumn(table, timeColumn.index, 'time') : table;
 }
 
 /** Applies the user's choice, which takes precedence over the other columns of `field`. */

@@ -18,7 +18,10 @@ import {
 
 /** Subsurface always writes metric values, such as "45.91 m". Any other unit gives NaN. */
 function parseValue(text: string | undefined, unit: string) {
-  return text ? Number(text.replace(unit, '')) : undefined;
+  if (!text) {
+    return undefined;
+  }
+  return Number(text.endsWith(unit) ? text.slice(0, -unit.length) : text);
 }
 
 /** Parses "66:50 min". */
