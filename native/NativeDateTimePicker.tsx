@@ -8,11 +8,11 @@ import {
 } from '@sumbi/models/logbook';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useDeviceServices } from '../components/common';
 import {
   DateTimeDialog,
+  useDeviceServices,
   type DateTimePickerProps,
-} from '../components/common/DateTimeDialog';
+} from '../components/common';
 import { useTheme } from '../stylesheets/theme';
 
 /** The pickers run in UTC, where no daylight saving change skips a wall-clock time. */

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { getYear, type NumberedDive } from '@sumbi/models/logbook';
 import type { DiveLog } from '@sumbi/models/records';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII } from '../../stylesheets/theme';
 import { Icon, Text, Touchable, useAppStore, useFormatter } from '../common';
 import { useDescribeSpot } from '../logbook';
+
+const MIN_TITLE_WIDTH = 172;
 
 /** Opens the spot's screen, unless the spot no longer exists. */
 function SpotTitle({ log }: { log: DiveLog }) {
@@ -39,7 +41,7 @@ function SpotTitle({ log }: { log: DiveLog }) {
   );
 
   if (!hasSpot) {
-    return <View style={styles.spot}>{content}</View>;
+    return content;
   }
   return (
     <Touchable
@@ -49,7 +51,6 @@ function SpotTitle({ log }: { log: DiveLog }) {
           spotId,
         })
       }
-      style={styles.spot}
     >
       {content}
     </Touchable>
@@ -61,11 +62,14 @@ export function DiveHeading({ dive }: { dive: NumberedDive }) {
   const { t } = useTranslation();
   const { formatWallClock } = useFormatter();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { log, diveNumber } = dive;
 
   return (
     <View style={styles.heading}>
-      <SpotTitle log={log} />
+      <View style={[styles.spot, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <SpotTitle log={log} />
+      </View>
       <View style={styles.badge}>
         <View accessible style={styles.date}>
           <Text variant="caption" color="accent">
@@ -100,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'flex-start',
     gap: 10,
   },
-  spot: { flexGrow: 1, flexShrink: 1, flexBasis: 175 },
+  spot: { flexGrow: 1, flexShrink: 1 },
   location: { flexDirection: 'row', alignItems: 'center' },
   locationText: { flexShrink: 1 },
   badge: {

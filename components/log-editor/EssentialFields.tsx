@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ACTIVITIES } from '@sumbi/models/catalog';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field, SegmentedControl, SelectField } from '../common';
+import { Chip, ChipGroup, Field, SelectField } from '../common';
 import { useDescribeSpot } from '../logbook';
 import { DateTimeFields } from './DateTimeFields';
 import { FieldRow } from './FieldRow';
@@ -41,12 +41,17 @@ export function EssentialFields({ form, editorKey }: EssentialFieldsProps) {
         <NumberInput form={form} field="durationMin" nextField="avgDepthM" />
       </FieldRow>
       <Field label={t('logbook.fields.activity')}>
-        <SegmentedControl
-          options={ACTIVITIES}
-          value={values.activity}
-          getLabel={activity => t(`catalog.activities.${activity}`)}
-          onChange={activity => form.changeValues({ activity })}
-        />
+        <ChipGroup>
+          {ACTIVITIES.map(activity => (
+            <Chip
+              key={activity}
+              role="radio"
+              label={t(`catalog.activities.${activity}`)}
+              isSelected={activity === values.activity}
+              onPress={() => form.changeValues({ activity })}
+            />
+          ))}
+        </ChipGroup>
       </Field>
     </View>
   );

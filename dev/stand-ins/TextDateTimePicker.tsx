@@ -1,11 +1,11 @@
 import { diveDateTimeSchema } from '@sumbi/models/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/common';
 import {
   DateTimeDialog,
+  TextField,
   type DateTimePickerProps,
-} from '../../components/common/DateTimeDialog';
+} from '../../components/common';
 
 /** Takes the date or time as ISO 8601 text, where the system's pickers do not exist. */
 export function TextDateTimePicker({

@@ -98,7 +98,7 @@ function readNumberField(
     : parseNumberInput(field, values[field], units);
 }
 
-/** Adapts a stored draft to the current `units`, and fixes its time so that it no longer follows the clock. */
+/** Adapts a stored draft to the current `units`, and keeps its time from changing when a spot is picked. */
 export function restoreLogDraft(draft: LogDraft, units: UnitSystem): LogDraft {
   const texts = mapNumberFields(field => {
     const value = readNumberField(draft, field);

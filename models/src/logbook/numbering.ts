@@ -6,7 +6,7 @@ export interface NumberedDive {
 }
 
 /** Orders logs from oldest to newest. Equal times order by `createdAt`, then by `id`. */
-export function compareDiveLogs(first: DiveLog, second: DiveLog): number {
+function compareDiveLogs(first: DiveLog, second: DiveLog): number {
   if (first.dateTime !== second.dateTime) {
     return first.dateTime < second.dateTime ? -1 : 1;
   }

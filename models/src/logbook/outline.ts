@@ -1,7 +1,7 @@
 import { decodeDepthProfile, type DiveLog } from '../records';
 
 /** `x` is a fraction of the dive's duration and `y` a fraction of its maximum depth. */
-export interface OutlinePoint {
+interface OutlinePoint {
   x: number;
   y: number;
 }

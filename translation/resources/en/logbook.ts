@@ -62,7 +62,7 @@ export const logbook = {
     spotId: 'Spot',
     activity: 'Activity',
     maxDepthM: 'Max depth',
-    avgDepthM: 'Average depth',
+    avgDepthM: 'Avg depth',
     durationMin: 'Dive time',
     waterTempC: 'Water temp',
     visibilityM: 'Visibility',
