@@ -3,11 +3,11 @@ import { isClosedNow, type SpotListing } from '@sumbi/models/explore';
 import { memo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
-import { Icon, Text, Touchable, useFormatter, type IconName } from '../common';
+import { Icon, Text, useFormatter, type IconName } from '../common';
 import { ScoreBadge, useConditionsText, WarningIcon } from '../conditions';
 import { RatingLabel } from '../reviews';
 import { SpotFigures } from './SpotFigures';
+import { SpotRowLayout } from './SpotRowLayout';
 
 interface SpotRowProps {
   listing: SpotListing;
@@ -20,7 +20,6 @@ interface SpotRowProps {
 }
 
 function Remark({ text, children }: PropsWithChildren<{ text: string }>) {
-  const styles = useStyles();
   return (
     <View style={styles.remark}>
       {children}
@@ -70,64 +69,52 @@ export const SpotRow = memo(function SpotRowContent({
 }: PropsWithChildren<SpotRowProps>) {
   const { t } = useTranslation();
   const { localizeText, formatRegion, formatRange } = useFormatter();
-  const styles = useStyles();
   const { spot, conditions } = listing;
 
   return (
-    <Touchable onPress={() => onPress(spot.id)} style={styles.row}>
-      <ScoreBadge
-        score={(day ?? conditions)?.score ?? null}
-        status={day ? getScoreStatus(day) : conditions?.status ?? 'unscored'}
-      />
-      <View style={styles.body}>
-        <View style={styles.columns}>
-          <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={2} testID="spot-name">
-              {localizeText(spot.name)}
+    <SpotRowLayout
+      name={localizeText(spot.name)}
+      onPress={() => onPress(spot.id)}
+      badge={
+        <ScoreBadge
+          score={(day ?? conditions)?.score ?? null}
+          status={day ? getScoreStatus(day) : conditions?.status ?? 'unscored'}
+        />
+      }
+      details={
+        <>
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {formatRegion(spot)}
+          </Text>
+          <View style={styles.facts}>
+            <Text variant="caption">
+              {t(`catalog.difficulties.${spot.difficulty}`)} ·{' '}
+              {formatRange('depth', spot.minDepthM, spot.maxDepthM)}
             </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {formatRegion(spot)}
-            </Text>
-            <View style={styles.facts}>
-              <Text variant="caption">
-                {t(`catalog.difficulties.${spot.difficulty}`)} ·{' '}
-                {formatRange('depth', spot.minDepthM, spot.maxDepthM)}
-              </Text>
-              <RatingLabel rating={listing.rating} />
-            </View>
+            <RatingLabel rating={listing.rating} />
           </View>
-          <SpotFigures listing={listing} day={day} />
-        </View>
-        {note !== undefined && (
-          <Remark text={note}>
-            {noteIcon && <Icon name={noteIcon} size={15} />}
-          </Remark>
-        )}
-        {!day && isClosedNow(listing) && (
-          <Remark text={t('explore.spot.closed')}>
-            <Icon name="cancel" size={15} color="error" />
-          </Remark>
-        )}
-        <ConditionsRemarks conditions={conditions} day={day} />
-        {children}
-      </View>
-    </Touchable>
+        </>
+      }
+      figures={<SpotFigures listing={listing} day={day} />}
+    >
+      {note !== undefined && (
+        <Remark text={note}>
+          {noteIcon && <Icon name={noteIcon} size={15} />}
+        </Remark>
+      )}
+      {!day && isClosedNow(listing) && (
+        <Remark text={t('explore.spot.closed')}>
+          <Icon name="cancel" size={15} color="error" />
+        </Remark>
+      )}
+      <ConditionsRemarks conditions={conditions} day={day} />
+      {children}
+    </SpotRowLayout>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: 12,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: 10,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.divider,
-  },
-  body: { flex: 1, gap: 2 },
-  columns: { flexDirection: 'row', gap: 8 },
+const styles = StyleSheet.create({
   text: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   remark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-}));
+});

@@ -5,6 +5,7 @@ export * from './markers';
 export * from './SpotFigures';
 export * from './SpotList';
 export * from './SpotRow';
+export * from './SpotRowLayout';
 export * from './use-locate';
 export * from './use-open-spot';
 export * from './use-spot-listings';
