@@ -89,20 +89,24 @@ describe('a species that the maintainer adds', () => {
     ),
   );
 
-  beforeEach(async () => {
+  async function openKraken() {
     await renderApp(createTestDevice({ serverUrl: server.url }), {
       route: getSpeciesRoute('kraken'),
     });
     await screen.findByText('Microcosmus marinus');
-  });
+  }
 
-  test('loads its image from the server', () => {
+  test('loads its image from the server', async () => {
+    await openKraken();
+
     expect(queryImage('kraken', 'color').props.source).toEqual([
       { uri: `${server.url}/v1/species/kraken/image?variant=color` },
     ]);
   });
 
-  test('has a placeholder if its image fails to load', () => {
+  test('has a placeholder if its image fails to load', async () => {
+    await openKraken();
+
     fireEvent(queryImage('kraken', 'color'), 'error', {
       nativeEvent: { error: 'Not found' },
     });
@@ -178,21 +182,25 @@ describe('Species Detail', () => {
 });
 
 describe('Collection', () => {
-  beforeEach(() =>
-    launchWithLogs(server, { name: 'Collection' }, [
+  function openCollection() {
+    return launchWithLogs(server, { name: 'Collection' }, [
       createLogInput({
         dateTime: '2026-05-01T09:00',
         speciesIds: ['green-turtle', 'whale-shark'],
       }),
       TURTLE_LOG,
-    ]),
-  );
+    ]);
+  }
 
-  test('lists first sightings from newest to oldest', () => {
+  test('lists first sightings from newest to oldest', async () => {
+    await openCollection();
+
     expect(listSpeciesNames()).toEqual(['Whale shark', 'Green turtle']);
   });
 
-  test('shows the progress of each category', () => {
+  test('shows the progress of each category', async () => {
+    await openCollection();
+
     expect(
       screen.getByRole('progressbar', {
         name: /^Reptiles: 1 of \d+ collected$/,

@@ -25,7 +25,7 @@ async function findTurtleCard() {
 }
 
 describe('a first log with one species', () => {
-  beforeEach(async () => {
+  async function saveFirstLog() {
     await launchWithLogs(server, EDITOR_ROUTE);
     await fillRequiredFields();
     await pressControl('Add marine life');
@@ -34,15 +34,19 @@ describe('a first log with one species', () => {
     await pressControl('Done (1)');
     await saveDive();
     await pressControl('Back');
-  });
+  }
 
   test('shows the species as collected in the Encyclopedia', async () => {
+    await saveFirstLog();
+
     expect(await findTurtleCard()).toHaveAccessibleName(
       'Green turtle, collected',
     );
   });
 
   test('is listed as dive #1 on Species Detail', async () => {
+    await saveFirstLog();
+
     await findTurtleCard();
 
     await pressControl('Green turtle, collected');
@@ -53,6 +57,8 @@ describe('a first log with one species', () => {
   });
 
   test('counts as 1 dive and 45 min in the statistics', async () => {
+    await saveFirstLog();
+
     await pressControl('Profile', 'tab');
 
     expect(await screen.findByLabelText('Dives: 1')).toBeOnTheScreen();
@@ -92,15 +98,21 @@ test('with nine logs, "10 Dives" is locked', async () => {
 });
 
 describe('a tenth log, saved offline', () => {
-  let device;
-  beforeEach(async () => {
-    device = await launchWithLogs(server, EDITOR_ROUTE, createLogInputs(9));
+  async function saveTenthLog() {
+    const device = await launchWithLogs(
+      server,
+      EDITOR_ROUTE,
+      createLogInputs(9),
+    );
     await act(async () => device.setNetwork({ isOnline: false }));
     await fillRequiredFields();
     await saveDive();
-  });
+    return device;
+  }
 
-  test('shows a toast for "10 Dives" with one haptic', () => {
+  test('shows a toast for "10 Dives" with one haptic', async () => {
+    const device = await saveTenthLog();
+
     expect(
       screen.getByRole('button', { name: 'Achievement unlocked' }),
     ).toHaveTextContent(/10 Dives/);
@@ -108,6 +120,8 @@ describe('a tenth log, saved offline', () => {
   });
 
   test('has a toast that opens the unlocked badge', async () => {
+    await saveTenthLog();
+
     await pressControl('Achievement unlocked');
 
     expect(
@@ -116,6 +130,8 @@ describe('a tenth log, saved offline', () => {
   });
 
   test('is not announced again after a restart', async () => {
+    const device = await saveTenthLog();
+
     await restartApp(device, { route: { name: 'Achievements' } });
 
     await screen.findByLabelText('10 Dives, unlocked');

@@ -7,7 +7,7 @@ export const stats = {
     dives: 'Dives',
     bottomTime: 'Bottom time',
     deepest: 'Deepest',
-    countries: 'Countries & regions',
+    countries: 'Destinations',
     species: 'Species',
     spots: 'Spots',
     achievements: 'Badges',
