@@ -8,7 +8,7 @@ import { Text, useFormatter } from '../common';
 import { DiveOutline } from '../logbook';
 
 const CHART_HEIGHT = 150;
-const STROKE_WIDTH = 2.5;
+const STROKE_WIDTH = 2;
 
 function DepthLabel({ label, depthM }: { label: string; depthM: number }) {
   const { formatMeasure } = useFormatter();

@@ -9,7 +9,7 @@ import {
 import { meanBy, range, round } from 'es-toolkit';
 import { getSampleId } from './sample-id';
 import { SAMPLE_MY_SPOTS } from './spots';
-import { SAMPLE_NOTES, SAMPLE_TRIPS } from './trips';
+import { OVERRIDES_BY_SPOT_ID, SAMPLE_NOTES, SAMPLE_TRIPS } from './trips';
 
 const MS_PER_DAY = 86_400_000;
 const START_TIMES = ['09:10', '11:25', '14:05'];
@@ -133,6 +133,7 @@ export function createSampleLogs(
       depthProfile: trip.hasDepthProfiles ? encodeDepthProfile(samples) : null,
       createdAt: time.toISOString(),
       updatedAt: time.toISOString(),
+      ...OVERRIDES_BY_SPOT_ID[spotId],
     });
   });
 }

@@ -1,3 +1,4 @@
+import type { DiveLog } from '@sumbi/models/records';
 import { JEJU_MY_SPOT_ID, OKINAWA_MY_SPOT_ID } from './spots';
 
 interface SampleTrip {
@@ -141,6 +142,27 @@ export const SAMPLE_TRIPS: SampleTrip[] = [
     ],
   },
 ];
+
+const WITHOUT_SCUBA = {
+  avgDepthM: null,
+  tankL: null,
+  startPressureBar: null,
+  endPressureBar: null,
+  oxygenPercent: null,
+  notes: null,
+};
+
+/** The fields that differ at the spots visited without a tank. */
+export const OVERRIDES_BY_SPOT_ID: Record<string, Partial<DiveLog>> = {
+  'ph-napaling': { ...WITHOUT_SCUBA, activity: 'skin', maxDepthM: 8 },
+  'jp-aka-nishibama': { ...WITHOUT_SCUBA, activity: 'skin', maxDepthM: 9.5 },
+  'jp-furuzamami-beach': {
+    ...WITHOUT_SCUBA,
+    activity: 'snorkel',
+    maxDepthM: 2,
+    weightsKg: null,
+  },
+};
 
 /** Assigned to the dives in rotation. */
 export const SAMPLE_NOTES = [
