@@ -2,6 +2,7 @@ import { JEJU_MY_SPOT_ID } from '../../sample-data/spots';
 import type { Scenario } from '../scenario';
 
 export const browse: Scenario = async ({
+  page,
   t,
   signIn,
   openApp,
@@ -11,10 +12,13 @@ export const browse: Scenario = async ({
 }) => {
   await signIn('sample');
   await openApp({ name: 'MySpots' });
+  // The scores load in the order of the rows.
+  await page.getByRole('button', { name: /Bomok.*°C/ }).waitFor();
   await captureScreen('my-spots');
   await pressControl('Unnamed pinnacle');
   await captureScreen('my-spot-without-position');
   await openApp({ name: 'MySpotDetail', params: { spotId: JEJU_MY_SPOT_ID } });
+  await page.getByText(t('conditions.forecast.title')).waitFor();
   await captureScreen('my-spot');
   await scrollToText(t('mySpots.editor.notes'));
   await captureScreen('my-spot-dives');
@@ -35,6 +39,7 @@ export const create: Scenario = async ({
 
   await signIn('empty');
   await openApp({ name: 'MySpots' });
+  await page.getByText(t('mySpots.list.emptyTitle')).waitFor();
   await captureScreen('my-spots-empty');
   await pressControl(t('mySpots.add'));
   await captureScreen('my-spot-editor');
@@ -61,8 +66,12 @@ export const explore: Scenario = async ({
 }) => {
   await signIn('sample');
   await openApp({ name: 'Explore' });
-  await page.getByRole('searchbox').fill('Onna');
-  await captureScreen('my-spot-pin');
+  const name = 'Onna house reef';
   await pressControl(t('explore.showList'));
+  await page.getByRole('searchbox').fill(name);
+  await page.getByRole('button', { name }).waitFor();
   await captureScreen('my-spot-search');
+  await pressControl(t('explore.showMap'));
+  await page.getByLabel(t('mySpots.pinLabel', { name })).waitFor();
+  await captureScreen('my-spot-pin');
 };
