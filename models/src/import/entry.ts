@@ -29,10 +29,14 @@ const PLANNED_FIELDS = [
 
 export type DiveFields = Omit<DiveLog, (typeof PLANNED_FIELDS)[number]>;
 
-// zod's own `omit` refuses a schema with refinements. The log's refinements read none of the omitted fields.
+// zod can neither omit from nor compile a schema with the log's refinements, so they run as a second stage.
 const diveFieldsSchema = z
-  .object(omit(diveLogSchema.shape, PLANNED_FIELDS))
-  .check(...(diveLogSchema.def.checks as z.core.$ZodCheck<DiveFields>[]));
+  .compile(z.object(omit(diveLogSchema.shape, PLANNED_FIELDS)))
+  .pipe(
+    z
+      .custom<DiveFields>()
+      .check(...(diveLogSchema.def.checks as z.core.$ZodCheck<DiveFields>[])),
+  );
 
 type DiveField = keyof DiveFields;
 
@@ -76,7 +80,7 @@ export interface EntryError {
   row: number;
   /** A code of `getFieldErrors`, or `extraCells` or `missingCells` without a `field`. */
   code: string;
-  field?: DiveField;
+  field?: DiveField | 'coordinates';
   value?: string;
   /** False if the dive is imported without the value, or with its text shortened. */
   isDiveSkipped: boolean;

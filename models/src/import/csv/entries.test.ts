@@ -80,7 +80,29 @@ it('a table without a header keeps its first row', () => {
   expect(runTaskSync(parseCsvTable(table, {})).dives).toHaveLength(2);
 });
 
+it.each([
+  ['Latitude,Longitude', '-8.5,115.25'],
+  ['Latitude,Longitude', '"-8,5","115,25"'],
+  ['Latitude,Longitude', "8°30'S,115°15'E"],
+  ['GPS', '-8.500000 115.250000'],
+])('the columns "%s" with %s give a position', (header, cells) => {
+  const [dive] = parseExtraColumn(header, cells).dives;
+  expect(dive.site.position).toEqual({ lat: -8.5, lon: 115.25 });
+});
+
 describe('errors', () => {
+  it.each(['(8.5)', '8.5-', '8.5E+00', 'north'])(
+    'the latitude "%s" is reported',
+    lat => {
+      expect(
+        parseExtraColumn('Latitude,Longitude', `${lat},115.25`),
+      ).toMatchObject({
+        dives: [{ site: { position: undefined } }],
+        errors: [{ field: 'coordinates', isDiveSkipped: false }],
+      });
+    },
+  );
+
   it('an unreadable required cell is reported with its row and value', () => {
     expect(parseLogbook(`${HEADER}\n\n2025-12-06,20:27,deep,51,`)).toEqual({
       dives: [],

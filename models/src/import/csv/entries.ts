@@ -1,9 +1,6 @@
 import { compact, mapValues, memoize, round, sortBy } from 'es-toolkit';
 import type { Activity } from '../../catalog';
-import { parseCoordinates } from '../../coordinates';
-import type { Position } from '../../geo';
 import { AIR_OXYGEN_PERCENT, TANK_PRESETS } from '../../logbook';
-import { parseDecimal } from '../../units';
 import { getElapsedMin, parseDateTime } from '../dates';
 import {
   cleanText,
@@ -24,6 +21,7 @@ import {
   type CsvColumn,
   type CsvField,
 } from './columns';
+import { parsePosition } from './position';
 import { inferCsvAnswers, type CsvAnswers } from './questions';
 import { unescapeSpreadsheetText } from './spreadsheet-text';
 import type { CsvRow, CsvTable } from './table';
@@ -56,13 +54,6 @@ function parseTankL(text: string, isInLiters: boolean): number {
     TANK_PRESETS.find(preset => preset.name === name)?.tankL ??
     parseQuantity(text, 'tankVolume', isInLiters ? 'L' : undefined)
   );
-}
-
-function parsePosition(text: string): Position | undefined {
-  const result = parseCoordinates(text);
-  return result.status === 'parsed'
-    ? createPosition(result.position.lat, result.position.lon)
-    : undefined;
 }
 
 function createNumberParser(
@@ -124,14 +115,16 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
     return { texts, numbers };
   }
 
-  return function parseRow({ row, cells }: CsvRow): DiveEntry {
+  return function parseRow({ row, cells }: CsvRow): (DiveEntry | EntryError)[] {
     const { texts, numbers } = readCells(cells);
-    const { date, time, endTime, lat = '', lon = '' } = texts;
+    const { date, time, endTime, lat, lon } = texts;
     if (time && endTime) {
       numbers.durationMin ??= getElapsedMin(time, endTime);
     }
     const [name, location] = compact([texts.spotName, texts.location]);
-    return {
+    const positionText = compact([lat, lon]).join('; ') || texts.coordinates;
+    const position = positionText ? getPosition(positionText) : undefined;
+    const entry: DiveEntry = {
       row,
       fields: {
         dateTime: date && parseDateTime(date, time, answers.dateOrder),
@@ -147,9 +140,7 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
       site: {
         name,
         location: compact([location, texts.country]).join(', '),
-        position:
-          createPosition(parseDecimal(lat), parseDecimal(lon)) ??
-          getPosition(texts.coordinates ?? `${lat} ${lon}`),
+        position: createPosition(position?.lat, position?.lon),
       },
       identity: texts.spotId
         ? parseIdentity({ ...texts, countryCode: texts.country })
@@ -159,6 +150,19 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
         dateTime: date && compact([date, time]).join(' '),
       },
     };
+    if (!positionText || position) {
+      return [entry];
+    }
+    return [
+      entry,
+      {
+        row,
+        code: 'invalid',
+        field: 'coordinates',
+        value: positionText,
+        isDiveSkipped: false,
+      },
+    ];
   };
 }
 
@@ -194,5 +198,5 @@ export function* parseCsvTable(
     0,
     0.5,
   );
-  return yield* scaleProgress(validateEntries(entries), 0.5, 1);
+  return yield* scaleProgress(validateEntries(entries.flat()), 0.5, 1);
 }

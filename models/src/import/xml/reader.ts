@@ -50,7 +50,8 @@ export function createXmlReader() {
 
   function appendText(text: string): void {
     const element = openElements.at(-1);
-    if (element) {
+    // No value is in mixed content, so the indentation between children is not kept.
+    if (element?.children.length === 0) {
       element.text += text;
     }
   }
