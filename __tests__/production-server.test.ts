@@ -3,9 +3,14 @@ import request from 'supertest';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../dev/database';
 import { startProductionServer } from '../dev/production-server';
+import { systemClock as clock } from '../server/src/clock';
+import { createApi, createUser } from './support/accounts';
 import { insertSpot } from './support/conditions-server';
+import { runDuringWrite } from './support/database-faults';
 import { startFakeScorerServer } from './support/fake-scorer-server';
 import { startFakeWeatherServer } from './support/fake-weather-server';
+import { listLogIds, postLog } from './support/log-requests';
+import { createLogInputs } from './support/records';
 
 const POLL_OPTIONS = { timeout: 20_000 };
 
@@ -26,7 +31,7 @@ async function setUpServices() {
     onTestFinished(server.stop);
     return server;
   }
-  return { weather, startServer };
+  return { pool: database.pool, weather, startServer };
 }
 
 test('the production server serves conditions from the configured weather source', async () => {
@@ -61,4 +66,24 @@ test('the production server exits with code 0 on SIGTERM during a weather fetch'
   await expect.poll(() => weather.requests, POLL_OPTIONS).toHaveLength(1);
 
   expect(await server.stop()).toBe(0);
+});
+
+test('the production server loses no write to a SIGKILL in the middle of one', async () => {
+  const { pool, startServer } = await setUpServices();
+  const server = await startServer();
+  const { api, token } = await createUser({ url: server.url, pool, clock });
+  const [acknowledgedLog, interruptedLog] = createLogInputs(2);
+  await postLog(api, acknowledgedLog).expect(201);
+
+  await runDuringWrite(pool, {
+    sendWrite: () => postLog(api, interruptedLog).catch(noop),
+    causeFault: server.kill,
+  });
+  const restartedApi = createApi(await startServer(), token);
+  await postLog(restartedApi, interruptedLog);
+
+  expect(await listLogIds(restartedApi)).toEqual([
+    acknowledgedLog.id,
+    interruptedLog.id,
+  ]);
 });

@@ -54,16 +54,32 @@ function explainSetupError(
   );
 }
 
-async function createDatabase(databaseUrl: string): Promise<void> {
+/** Runs a statement about the database of `databaseUrl` from outside it. `buildStatement` gets the quoted name. */
+export function runMaintenanceStatement(
+  databaseUrl: string,
+  buildStatement: (databaseName: string) => string,
+): Promise<void> {
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-  await runStatement(
+  return runStatement(
     replaceDatabaseName(databaseUrl, 'postgres'),
-    `CREATE DATABASE ${escapeIdentifier(
-      name,
-    )} TEMPLATE template0 ENCODING 'UTF8'`,
+    buildStatement(escapeIdentifier(name)),
+  );
+}
+
+export async function createDatabase(databaseUrl: string): Promise<void> {
+  await runMaintenanceStatement(
+    databaseUrl,
+    name => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
   ).catch(error => {
     throw explainSetupError(error, databaseUrl);
   });
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    name => `DROP DATABASE ${name} WITH (FORCE)`,
+  );
 }
 
 /** Creates the database if it is absent, migrates it and loads the catalogue. */
@@ -86,14 +102,14 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** Creates a migrated database on the server of `DATABASE_URL`, by default with the catalogue. */
+/** Creates a migrated database, by default with the catalogue and on the server of `DATABASE_URL`. */
 export async function createTemporaryDatabase({
   hasCatalog = true,
+  serverUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
 } = {}): Promise<TemporaryDatabase> {
-  const name = `sumbi_test_${randomUUID().replaceAll('-', '')}`;
   const url = replaceDatabaseName(
-    process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
-    name,
+    serverUrl,
+    `sumbi_test_${randomUUID().replaceAll('-', '')}`,
   );
   await createDatabase(url);
   const pool = createPool(url, logger);
@@ -104,10 +120,7 @@ export async function createTemporaryDatabase({
 
   async function drop() {
     await pool.end();
-    await runStatement(
-      replaceDatabaseName(url, 'postgres'),
-      `DROP DATABASE ${name} WITH (FORCE)`,
-    );
+    await dropDatabase(url);
   }
 
   return { url, pool, drop };

@@ -1,15 +1,21 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import { mapValues } from 'es-toolkit';
+import { promisify } from 'node:util';
+import { mapValues, memoize } from 'es-toolkit';
 import { scripts } from '../server/package.json';
 import { configSchema } from '../server/src/config';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
+
+// Once, because a second build would rewrite the bundle while a server loads it.
+const buildServer = memoize(() =>
+  execFileSync(process.execPath, ['build.mjs'], { cwd: SERVER_DIRECTORY }),
+);
 
 async function readListeningPort(log: Readable): Promise<number> {
   for await (const line of createInterface(log)) {
@@ -21,13 +27,13 @@ async function readListeningPort(log: Readable): Promise<number> {
   throw new Error('The production server exited before it was listening.');
 }
 
-/** Builds the production server and runs it in a child process on a free port. It cannot send mail. */
+/** Builds the production server and runs it in a child process on a free loopback port. It sends mail only if `environment` has `SMTP_URL`. */
 export async function startProductionServer(
   environment: Record<string, string>,
 ) {
-  execFileSync(process.execPath, ['build.mjs'], { cwd: SERVER_DIRECTORY });
+  buildServer();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sumbi-media-'));
-  // The arguments of `npm start`, without npm, so that signals and `pid` refer to the server.
+  // The arguments of `npm start`, without npm, so that the child is the server itself.
   const nodeArguments = scripts.start.split(' ').slice(1);
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
@@ -36,6 +42,7 @@ export async function startProductionServer(
       ...process.env,
       // An empty variable counts as unset, and keeps the developer's .env from setting it.
       ...mapValues(configSchema.shape, () => ''),
+      LISTEN_HOST: '127.0.0.1',
       PORT: '0',
       SMTP_URL: 'smtp://mail.invalid',
       MAIL_FROM: 'no-reply@sumbi.test',
@@ -50,7 +57,20 @@ export async function startProductionServer(
 
   return {
     url: `http://127.0.0.1:${port}`,
-    pid: child.pid,
+    async measureMemoryMb(): Promise<number> {
+      const { stdout: residentKib } = await promisify(execFile)('ps', [
+        '-o',
+        'rss=',
+        '-p',
+        String(child.pid),
+      ]);
+      return Number(residentKib) / 1024;
+    },
+    /** Sends SIGKILL and waits for the exit. Call `stop` too, which removes the temporary files. */
+    async kill(): Promise<void> {
+      child.kill('SIGKILL');
+      await exitEvent;
+    },
     /** Sends SIGTERM and resolves to the exit code. */
     async stop(): Promise<number | null> {
       child.kill('SIGTERM');
@@ -60,3 +80,7 @@ export async function startProductionServer(
     },
   };
 }
+
+export type ProductionServer = Awaited<
+  ReturnType<typeof startProductionServer>
+>;

@@ -1,5 +1,6 @@
 import request from 'supertest';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createUser } from '../../__tests__/support/accounts';
 import {
   startServerInstance,
   startTestServer,
@@ -26,6 +27,7 @@ test('the health check fails without a database', async () => {
       server.databaseUrl.replace('sumbi_test', 'missing'),
       server.logger,
     ),
+    { logger: createLogger('silent') },
   );
   onTestFinished(instance.close);
 
@@ -38,6 +40,12 @@ test('an unknown route has the error format', async () => {
   expect(body).toEqual({
     error: { code: 'notFound', message: 'No route matches GET /v1/unknown.' },
   });
+});
+
+test('a personal response is not cacheable', async () => {
+  const { api } = await createUser(server);
+
+  await api.get('/v1/profile').expect('Cache-Control', 'no-store');
 });
 
 test('a malformed JSON body is a 400', async () => {

@@ -1,5 +1,5 @@
 import compression from 'compression';
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -13,9 +13,9 @@ import { createHealthRouter } from './health/routes';
 import { createErrorHandler, rejectUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
 import type { Mailer } from './mail/mailer';
-import { createMySpotsRouter } from './my-spots/routes';
 import type { MediaStore } from './media/media-store';
 import { createMediaRouter } from './media/routes';
+import { createMySpotsRouter } from './my-spots/routes';
 import { createRecordsRouter } from './records/routes';
 import { createReviewsRouter } from './reviews/routes';
 
@@ -30,6 +30,12 @@ export interface AppDependencies {
   trustedProxyCount: number;
 }
 
+/** The default, which a cacheable route overrides. iOS would otherwise keep personal responses after sign-out. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp(dependencies: AppDependencies): Express {
   const context = {
     ...dependencies,
@@ -40,6 +46,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
+  app.use(disableCaching);
   app.use(compression());
   app.use(express.json({ limit: '1mb' }));
 

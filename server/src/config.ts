@@ -21,6 +21,7 @@ export const configSchema = z.object({
     .min(0)
     .max(65535)
     .default(3000),
+  LISTEN_HOST: z.string().optional(),
   TRUST_PROXY: z.coerce
     .number('must be the number of reverse proxies')
     .int()

@@ -8,7 +8,20 @@ export type Queryable = Pick<pg.Pool, 'query'>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+/** For the pool that serves requests. Migrations and the catalogue loader can need longer. */
+export const SERVER_POOL_TIMEOUTS: pg.PoolConfig = {
+  statement_timeout: 30_000,
+  // Frees a connection whose database host stopped answering, as in a failover.
+  query_timeout: 35_000,
+  // Releases the locks of an instance whose host stopped without closing its connections.
+  idle_in_transaction_session_timeout: 15_000,
+};
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  options?: pg.PoolConfig,
+): pg.Pool {
   const url = new URL(databaseUrl);
   if (!url.username && !url.searchParams.has('user')) {
     // psql's default. pg reads $USER instead, which containers leave unset.
@@ -17,6 +30,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url.href,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...options,
   });
   // Without these listeners, a PostgreSQL restart terminates the process. A
   // checked-out client also reports its error through the failed query.
@@ -33,16 +47,19 @@ export async function runTransaction<Result>(
   operation: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
+  let hasRollbackFailed = false;
   try {
     await client.query('BEGIN');
     const result = await operation(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    // ROLLBACK fails only on a broken connection, which the pool discards on release.
-    await client.query('ROLLBACK').catch(noop);
+    await client.query('ROLLBACK').catch(() => {
+      hasRollbackFailed = true;
+    });
     throw error;
   } finally {
-    client.release();
+    // True closes the connection, whose transaction the next request would otherwise continue.
+    client.release(hasRollbackFailed);
   }
 }

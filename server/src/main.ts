@@ -3,12 +3,13 @@ import { createApp } from './app';
 import { systemClock as clock } from './clock';
 import { createConditionsService } from './conditions/service';
 import { configSchema, parseEnvironment } from './config';
-import { createPool } from './database';
+import { createPool, SERVER_POOL_TIMEOUTS } from './database';
 import { startHttpServer } from './http/listen';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
 import { createMediaCleaner } from './media/cleaner';
 import { createMediaStore } from './media/configured-store';
+import { assertMigrated } from './migrations';
 import { runCommand } from './run-command';
 import { createChatCompletionsScorer } from './scoring/chat-completions';
 import { createOpenMeteoProvider } from './weather/open-meteo';
@@ -17,7 +18,8 @@ runCommand(async () => {
   const config = parseEnvironment(configSchema, process.env);
   const mediaStore = createMediaStore(config);
   const logger = createLogger('info');
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, SERVER_POOL_TIMEOUTS);
+  await assertMigrated(pool);
   const conditionsService = createConditionsService({
     pool,
     clock,
@@ -40,7 +42,10 @@ runCommand(async () => {
     trustedProxyCount: config.TRUST_PROXY,
   });
 
-  const server = await startHttpServer(app, { port: config.PORT });
+  const server = await startHttpServer(app, {
+    host: config.LISTEN_HOST,
+    port: config.PORT,
+  });
   conditionsService.startBackgroundRefresh();
   mediaCleaner.startLoop();
   logger.info({ port: server.port }, 'Server listening');

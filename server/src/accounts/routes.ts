@@ -10,6 +10,7 @@ import type { Clock } from '../clock';
 import { runTransaction } from '../database';
 import { ApiError, parseInput } from '../http/api-error';
 import type { Mail, Mailer } from '../mail/mailer';
+import { getNetworkKey } from '../rate-limits/network-key';
 import { createRateLimiter } from '../rate-limits/rate-limiter';
 import { deleteAccount, findOrCreateAccount } from './queries';
 import {
@@ -21,7 +22,8 @@ import {
 import {
   consumeSignInCode,
   countCodeAttempt,
-  createSignInCode,
+  generateSignInCode,
+  saveSignInCode,
 } from './sign-in-codes';
 import { createSignInMail } from './sign-in-mail';
 
@@ -64,9 +66,12 @@ export function createAccountsRouter(dependencies: {
   const router = Router();
 
   async function sendMail(mail: Mail): Promise<void> {
-    await mailer.sendMail(mail).catch(({ code, responseCode }) => {
+    await mailer.sendMail(mail).catch(async ({ code, responseCode }) => {
       // The error's message is not logged, because it can quote the recipient.
       logger.warn({ code, responseCode }, 'Sign-in mail failed');
+      // Otherwise, retries during an outage would block the address after it.
+      await limiters.hourlyCodesPerEmail.refundRequest(mail.to);
+      await limiters.dailyCodesPerEmail.refundRequest(mail.to);
       throw new ApiError(
         'serviceUnavailable',
         'The mail server did not accept the sign-in mail.',
@@ -77,17 +82,22 @@ export function createAccountsRouter(dependencies: {
   // This route never reads the accounts table, so it cannot reveal whether an account exists.
   router.post('/v1/auth/codes', async (request, response) => {
     const { email, language } = parseInput(codeRequestSchema, request.body);
-    await limiters.codesPerIp.countRequest(String(request.ip), response);
+    await limiters.codesPerIp.countRequest(getNetworkKey(request.ip), response);
     await limiters.hourlyCodesPerEmail.countRequest(email, response);
     await limiters.dailyCodesPerEmail.countRequest(email, response);
-    const code = await createSignInCode(pool, { email, language }, clock.now());
+    const code = generateSignInCode();
     await sendMail(createSignInMail(email, code, language));
+    // Saved last: an unsent code must neither replace a delivered one nor allow new attempts.
+    await saveSignInCode(pool, { email, code, language }, clock.now());
     response.status(204).end();
   });
 
   router.post('/v1/auth/sessions', async (request, response) => {
     const { email, code } = parseInput(sessionRequestSchema, request.body);
-    await limiters.attemptsPerIp.countRequest(String(request.ip), response);
+    await limiters.attemptsPerIp.countRequest(
+      getNetworkKey(request.ip),
+      response,
+    );
     const now = clock.now();
     await deleteExpiredSessions(pool, now);
     const codeHash = await countCodeAttempt(pool, { email, code }, now);
@@ -103,7 +113,7 @@ export function createAccountsRouter(dependencies: {
         return { token: await createSession(client, profile.id, now), profile };
       },
     );
-    response.status(201).set('Cache-Control', 'no-store').json(session);
+    response.status(201).json(session);
   });
 
   router.delete('/v1/auth/sessions/current', async (request, response) => {

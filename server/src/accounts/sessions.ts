@@ -91,7 +91,5 @@ export async function authenticateRequest(
       [tokenHash, expiresAt],
     );
   }
-  // iOS would otherwise keep personal responses in its URL cache after sign-out.
-  request.res?.set('Cache-Control', 'no-store');
   return session.accountId;
 }

@@ -20,16 +20,23 @@ function hashCode(code: string, salt: Buffer): Promise<Buffer> {
   return computeScrypt(code, salt, HASH_BYTE_COUNT);
 }
 
-/** Returns a new code, which replaces any earlier one of `email`. */
-export async function createSignInCode(
-  database: Queryable,
-  { email, language }: { email: string; language: Language },
-  now: Date,
-): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+export function generateSignInCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
+}
+
+/** Replaces any earlier code of `email`. */
+export async function saveSignInCode(
+  database: Queryable,
+  {
+    email,
+    code,
+    language,
+  }: { email: string; code: string; language: Language },
+  now: Date,
+): Promise<void> {
   const salt = randomBytes(SALT_BYTE_COUNT);
   const expiresAt = new Date(
     now.getTime() + SIGN_IN_CODE_LIFETIME_MIN * 60_000,
@@ -44,7 +51,6 @@ export async function createSignInCode(
     SET language = $2, salt = $3, code_hash = $4, expires_at = $5, attempt_count = 0`,
     [email, language, salt, await hashCode(code, salt), expiresAt],
   );
-  return code;
 }
 
 /**

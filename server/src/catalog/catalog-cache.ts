@@ -1,5 +1,6 @@
 import type { Spot } from '@sumbi/models/catalog';
 import type { Pool } from 'pg';
+import { coalesceCalls } from '../coalesce-calls';
 import { ApiError } from '../http/api-error';
 import { prepareJson, type PreparedJson } from '../http/prepared-json';
 import {
@@ -41,23 +42,14 @@ async function readCatalog(
 
 export function createCatalogCache(pool: Pool): CatalogCache {
   let catalog: CachedCatalog | undefined;
-  let pendingValidation: Promise<CachedCatalog> | undefined;
 
-  async function validateCatalog(): Promise<CachedCatalog> {
+  const getCatalog = coalesceCalls(async () => {
     const version = await getCatalogVersion(pool);
     if (catalog?.version !== version) {
       catalog = await readCatalog(pool, version);
     }
     return catalog;
-  }
-
-  /** Concurrent callers share one validation. */
-  function getCatalog(): Promise<CachedCatalog> {
-    pendingValidation ??= validateCatalog().finally(() => {
-      pendingValidation = undefined;
-    });
-    return pendingValidation;
-  }
+  });
 
   async function getSpot(spotId: string): Promise<Spot> {
     const spot = (await getCatalog()).spotsById.get(spotId);

@@ -7,6 +7,7 @@ import {
 import type { Pool } from 'pg';
 import type { CatalogCache } from '../catalog/catalog-cache';
 import type { Clock } from '../clock';
+import { coalesceCalls } from '../coalesce-calls';
 import { prepareJson, type PreparedJson } from '../http/prepared-json';
 import { getCacheVersion, type CacheState } from './queries';
 import { isCacheFresh, type ConditionsService } from './service';
@@ -67,9 +68,8 @@ export function createResponseCache({
     prepareJson(await conditionsService.readConditions(spot)),
   );
   let snapshot: Snapshot | undefined;
-  let pendingValidation: Promise<Snapshot> | undefined;
 
-  async function validateSnapshot(): Promise<Snapshot> {
+  const getSnapshot = coalesceCalls(async () => {
     const [catalog, cacheVersion] = await Promise.all([
       catalogCache.getCatalog(),
       getCacheVersion(pool),
@@ -86,15 +86,7 @@ export function createResponseCache({
       snapshot = { version, entriesBySpotId };
     }
     return snapshot;
-  }
-
-  /** Concurrent callers share one validation. */
-  function getSnapshot(): Promise<Snapshot> {
-    pendingValidation ??= validateSnapshot().finally(() => {
-      pendingValidation = undefined;
-    });
-    return pendingValidation;
-  }
+  });
 
   async function prepareList({ entriesBySpotId }: Snapshot) {
     const list: ConditionsList = {

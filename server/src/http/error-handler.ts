@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../database-errors';
 import { ApiError } from './api-error';
 
 export const rejectUnknownRoute: RequestHandler = request => {
@@ -25,6 +26,9 @@ function convertToApiError(
   if (error.status !== undefined && error.status >= 400 && error.status < 500) {
     return new ApiError('badRequest', error.message);
   }
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('serviceUnavailable', 'The database is unavailable.');
+  }
   return new ApiError(
     'internalError',
     'The server failed to handle the request.',
@@ -34,7 +38,7 @@ function convertToApiError(
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const { status, code, message, fields } = convertToApiError(error);
-    if (code === 'internalError') {
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error(
         { err: error, method: request.method, route: request.route?.path },
         'Request failed',

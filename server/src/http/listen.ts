@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 // Node's default of 5 minutes is too short for a video upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 2 * 60_000;
+// Above the 60 s of common proxies, which respond 502 if they reuse a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -18,7 +20,13 @@ export async function startHttpServer(
   listener: RequestListener,
   address: { port: number; host?: string },
 ): Promise<HttpServer> {
-  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, listener)
+  const server = createServer(
+    {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
+    listener,
+  )
     .setTimeout(SOCKET_IDLE_TIMEOUT_MS)
     .listen(address);
   await once(server, 'listening');

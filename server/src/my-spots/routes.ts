@@ -70,8 +70,7 @@ export function createMySpotsRouter(
       spotId: id,
       cellId: getWeatherCell(site).id,
     };
-    // The phone's HTTP cache would keep a copy after the account is erased.
-    response.set('Cache-Control', 'no-store').json(conditions);
+    response.json(conditions);
   });
 
   return router;

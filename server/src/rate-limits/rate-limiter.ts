@@ -10,6 +10,11 @@ export interface RateLimit {
   windowS: number;
 }
 
+/** Keeps email and IP addresses out of the table. */
+function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
+}
+
 /** Creates a fixed-window limiter whose counters are in PostgreSQL, shared by all instances. */
 export function createRateLimiter(
   pool: Pool,
@@ -29,8 +34,7 @@ export function createRateLimiter(
     /** Counts a request for `key`. Past the limit, it sets `Retry-After` and throws a 429. */
     async countRequest(key: string, response: Response): Promise<void> {
       try {
-        // Hashed, so that the table holds no email or IP address.
-        await limiter.consume(createHash('sha256').update(key).digest('hex'));
+        await limiter.consume(hashKey(key));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) {
           throw error;
@@ -44,6 +48,11 @@ export function createRateLimiter(
           `Rate limit ${name} allows ${maxRequestCount} requests in ${windowS} s.`,
         );
       }
+    },
+
+    /** Undoes one `countRequest`. */
+    async refundRequest(key: string): Promise<void> {
+      await limiter.reward(hashKey(key));
     },
   };
 }

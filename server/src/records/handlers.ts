@@ -1,11 +1,8 @@
-import {
-  MAX_BATCH_SIZE,
-  RECORD_ID_FIELDS,
-  type RecordType,
-} from '@sumbi/models/records';
+import { RECORD_ID_FIELDS, type RecordType } from '@sumbi/models/records';
 import type { Request, RequestHandler, Response } from 'express';
 import { z } from 'zod';
 import { parseInput } from '../http/api-error';
+import { batchDeletionSchema, createBatchSchema } from './batch-schemas';
 import { createNotFoundError, findRecord } from './queries';
 import {
   getOwnerScope,
@@ -22,9 +19,6 @@ import {
 } from './writes';
 
 const idFieldSchema = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
-const batchDeletionSchema = z.object({
-  ids: z.array(z.uuid()).max(MAX_BATCH_SIZE),
-});
 
 /** The profile's path has no id, because its id is the owner's. */
 function getPathId(
@@ -145,13 +139,8 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
   function createBatchPostHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
       await runOwnerWrite(dependencies, request, context => {
-        // The length is checked first, so that an oversized batch is not parsed.
-        const itemsSchema = z
-          .array(z.unknown())
-          .max(MAX_BATCH_SIZE)
-          .pipe(z.array(createInputSchema(context, type)));
         const { items } = parseInput(
-          z.object({ items: itemsSchema }),
+          createBatchSchema(createInputSchema(context, type)),
           request.body,
         );
         return insertRecords(context, type, items);

@@ -8,7 +8,9 @@ import {
 import type { Queryable } from '../database';
 import { ApiError } from '../http/api-error';
 
-const CHANGE_PAGE_SIZE = 500;
+const MAX_PAGE_ITEM_COUNT = 500;
+/** 500 logs with long notes take 15 MB, more than a slow connection delivers before the app's timeout. */
+const MAX_PAGE_BYTE_COUNT = 1_000_000;
 
 /** Every query is confined to one owner's records. */
 export interface OwnerScope {
@@ -160,28 +162,49 @@ export function writeTombstones(
   );
 }
 
-export async function getChangePage(
+/** The last change is the one that reaches `MAX_PAGE_ITEM_COUNT` or `MAX_PAGE_BYTE_COUNT`. */
+async function listChanges(
   { database, ownerId }: OwnerScope,
   sinceRevision: number,
-): Promise<ChangePage> {
+) {
   const { rows } = await database.query<RecordChange & { revision: number }>(
-    `SELECT type, id, revision, content AS record FROM records
-    WHERE owner_id = $1 AND revision > $2 ORDER BY revision LIMIT $3`,
-    [ownerId, sinceRevision, CHANGE_PAGE_SIZE + 1],
+    `SELECT type, id, revision, json_text::json AS record FROM (
+      SELECT *, sum(octet_length(json_text)) OVER (ORDER BY revision) - octet_length(json_text) AS byte_offset
+      FROM (
+        SELECT type, id, revision, coalesce(content::text, 'null') AS json_text FROM records
+        WHERE owner_id = $1 AND revision > $2 ORDER BY revision LIMIT $3
+      ) AS changes
+    ) AS page
+    WHERE byte_offset < $4 ORDER BY revision`,
+    [ownerId, sinceRevision, MAX_PAGE_ITEM_COUNT, MAX_PAGE_BYTE_COUNT],
   );
-  const { rows: accounts } = await database.query<{ epoch: string }>(
-    'SELECT sync_epoch AS epoch FROM accounts WHERE id = $1',
-    [ownerId],
-  );
-  if (!accounts[0]) {
-    throw createAccountDeletedError(ownerId);
+  return rows;
+}
+
+export async function getChangePage(
+  scope: OwnerScope,
+  sinceRevision: number,
+): Promise<ChangePage> {
+  const { rows } = await scope.database.query<{
+    epoch: string;
+    revision: number;
+  }>('SELECT sync_epoch AS epoch, revision FROM accounts WHERE id = $1', [
+    scope.ownerId,
+  ]);
+  const [account] = rows;
+  if (!account) {
+    throw createAccountDeletedError(scope.ownerId);
   }
-  const items = rows.slice(0, CHANGE_PAGE_SIZE);
+  const items =
+    sinceRevision < account.revision
+      ? await listChanges(scope, sinceRevision)
+      : [];
   const revision = items.at(-1)?.revision ?? sinceRevision;
+  const hasNextPage = items.length > 0 && revision < account.revision;
   return {
-    epoch: accounts[0].epoch,
+    epoch: account.epoch,
     items,
     revision,
-    nextCursor: rows.length > items.length ? String(revision) : undefined,
+    nextCursor: hasNextPage ? String(revision) : undefined,
   };
 }

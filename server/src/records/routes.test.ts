@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countBy, range } from 'es-toolkit';
+import { chunk, countBy, range } from 'es-toolkit';
 import {
   afterAll,
   beforeAll,
@@ -207,6 +207,13 @@ describe('a batch', () => {
     ]);
   });
 
+  it('stops naming invalid fields after 1,000', async () => {
+    const { body } = await api
+      .post('/v1/dive-logs/batch')
+      .send({ items: createLogInputs(50, { speciesIds: range(100) }) });
+    expect(Object.keys(body.error.fields)).toHaveLength(1000);
+  });
+
   it('has at most 500 items', async () => {
     const { body } = await api
       .post('/v1/dive-logs/batch')
@@ -267,6 +274,18 @@ describe('the change feed', () => {
       secondPage.items.length,
       secondPage.nextCursor,
     ]).toEqual([500, 2, undefined]);
+  });
+
+  it('ends a page at the record that reaches 1 MB', async () => {
+    const { revision } = await fetchChanges(0);
+    // Each log takes 30.6 KB.
+    const logs = createLogInputs(40, { notes: '바'.repeat(10_000) });
+    for (const items of chunk(logs, 20)) {
+      await api.post('/v1/dive-logs/batch').send({ items });
+    }
+    const firstPage = await fetchChanges(revision);
+    const secondPage = await fetchChanges(firstPage.nextCursor);
+    expect([firstPage.items.length, secondPage.items.length]).toEqual([33, 7]);
   });
 
   it.each(['-1', '1.5', 'abc', '1e30'])(
