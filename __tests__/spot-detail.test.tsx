@@ -27,7 +27,7 @@ test('offline, a spot shows its facts from the bundled catalogue', async () => {
     'Scuba · Skin diving',
     'Wall · Rocky reef',
     /^The volcanic islet/,
-    /^Current · Surge/,
+    /Boat traffic/,
     'Luna lionfish',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();

@@ -18,11 +18,6 @@ export function AboutSection({ spot }: { spot: Spot }) {
           .map(value => t(`catalog.siteTypes.${value}`))
           .join(' · ')}
       </FactRow>
-      {spot.hazards.length > 0 && (
-        <FactRow label={t('spotDetail.hazards')}>
-          {spot.hazards.map(value => t(`catalog.hazards.${value}`)).join(' · ')}
-        </FactRow>
-      )}
       <Text variant="small" color="secondaryText">
         {t('spotDetail.guideNote')}
       </Text>

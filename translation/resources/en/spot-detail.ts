@@ -2,7 +2,6 @@ export const spotDetail = {
   about: 'About this spot',
   activities: 'Activities',
   siteTypes: 'Site type',
-  hazards: 'Watch for',
   approximate: 'Approximate position',
   copyCoordinates: 'Copy coordinates',
   coordinatesCopied: 'Coordinates copied',

@@ -5,7 +5,6 @@ export const spotDetail: Translation<typeof english> = {
   about: 'ポイントについて',
   activities: 'アクティビティ',
   siteTypes: '地形',
-  hazards: '注意点',
   approximate: 'おおよその位置です',
   copyCoordinates: '座標をコピー',
   coordinatesCopied: '座標をコピーしました',

@@ -5,7 +5,6 @@ export const spotDetail: Translation<typeof english> = {
   about: '포인트 소개',
   activities: '활동',
   siteTypes: '지형',
-  hazards: '주의 사항',
   approximate: '대략적인 위치입니다',
   copyCoordinates: '좌표 복사',
   coordinatesCopied: '좌표를 복사했습니다',

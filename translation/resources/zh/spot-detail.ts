@@ -5,7 +5,6 @@ export const spotDetail: Translation<typeof english> = {
   about: '潜点介绍',
   activities: '活动类型',
   siteTypes: '潜点类型',
-  hazards: '注意事项',
   approximate: '大致位置',
   copyCoordinates: '复制坐标',
   coordinatesCopied: '已复制坐标',
