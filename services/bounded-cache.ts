@@ -12,6 +12,7 @@ export function openBoundedCache<Value>(
   let ids = storage.readValue<string[]>(indexKey) ?? [];
 
   return {
+    hasEntry: (id: string) => ids.includes(id),
     readEntry: (id: string) => storage.readValue<Value>(getEntryKey(id)),
 
     writeEntry(id: string, value: Value): void {

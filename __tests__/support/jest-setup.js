@@ -12,3 +12,9 @@ require('react-native').Platform.constants.reactNativeVersion.minor = 86;
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
 });
+
+// The app's requests and timers are real, so it updates between a test's steps by design.
+// Tests wait for the resulting screen; React's warning about each such update is noise.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

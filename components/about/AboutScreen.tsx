@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
 import {
+  ListHeading,
   ListRow,
   ScrollScreen,
   Section,
@@ -36,7 +37,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <Section title={t('about.catalogTitle')} style={styles.section}>
         <Text>{t('about.catalogNote')}</Text>
       </Section>
-      <Section title={t('about.creditsTitle')} style={styles.section} />
+      <ListHeading title={t('about.creditsTitle')} />
       {CREDITS.map(credit => (
         <ListRow
           key={credit.name}

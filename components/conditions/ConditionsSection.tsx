@@ -61,8 +61,15 @@ export function ConditionsSection({
   spot,
 }: ConditionsSectionProps) {
   const { t } = useTranslation();
-  const { view, status, isRefreshing, refresh } = conditions;
+  const { view, status, refreshConditions } = conditions;
+  const [isRetrying, setIsRetrying] = useState(false);
   const hasFailed = status === 'offline' || status === 'unavailable';
+
+  async function retryRequest() {
+    setIsRetrying(true);
+    await refreshConditions();
+    setIsRetrying(false);
+  }
 
   if (view) {
     return (
@@ -71,7 +78,7 @@ export function ConditionsSection({
           <Notice
             icon={FAILURE_ICONS[status]}
             message={t(`conditions.savedMessages.${status}`)}
-            action={{ label: t('common.retry'), onPress: refresh }}
+            action={{ label: t('common.retry'), onPress: refreshConditions }}
           />
         )}
         <ConditionsPanel view={view} spot={spot} />
@@ -95,8 +102,8 @@ export function ConditionsSection({
         <Button
           variant="text"
           label={t('common.retry')}
-          isBusy={isRefreshing}
-          onPress={refresh}
+          isBusy={isRetrying}
+          onPress={retryRequest}
         />
       </Card>
       <HazardLine hazards={spot.hazards} />

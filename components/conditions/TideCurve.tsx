@@ -1,15 +1,9 @@
 import { MINUTES_PER_DAY, type DayTide } from '@sumbi/models/conditions';
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  Line,
-  LinearGradient,
-  Path,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { useTheme } from '../../stylesheets/theme';
+import { WaterGradient } from '../common';
 
 const HEIGHT = 64;
 const CURVE_TOP = 6;
@@ -63,12 +57,7 @@ export function TideCurve({
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.waterTop} />
-            <Stop offset="1" stopColor={colors.waterBottom} />
-          </LinearGradient>
-        </Defs>
+        <WaterGradient id={gradientId} />
         <Path
           d={`${curve} V${HEIGHT} H${points[0]?.x ?? 0} Z`}
           fill={`url(#${gradientId})`}

@@ -13,9 +13,8 @@ export function useConditionsRefresh(
     Math.floor(state.nowMs / HOUR_MS),
   );
   const [status, setStatus] = useState<RefreshStatus>('loading');
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const refreshInBackground = useCallback(async () => {
+  const refreshConditions = useCallback(async () => {
     try {
       setStatus(await loadConditions());
     } catch (error) {
@@ -25,19 +24,13 @@ export function useConditionsRefresh(
   }, [loadConditions, reportError]);
 
   useEffect(() => {
-    refreshInBackground();
-  }, [refreshInBackground, isOnline, hourIndex]);
+    refreshConditions();
+  }, [refreshConditions, isOnline, hourIndex]);
 
   useEffect(
-    () => subscribeToForeground(refreshInBackground),
-    [subscribeToForeground, refreshInBackground],
+    () => subscribeToForeground(refreshConditions),
+    [subscribeToForeground, refreshConditions],
   );
 
-  async function refresh() {
-    setIsRefreshing(true);
-    await refreshInBackground();
-    setIsRefreshing(false);
-  }
-
-  return { status, isRefreshing, refresh, refreshInBackground };
+  return { status, refreshConditions };
 }

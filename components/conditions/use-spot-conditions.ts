@@ -13,9 +13,7 @@ export interface SpotConditions {
   view: DetailedView | null;
   /** The result of the last request, or `loading` until the first one ends. */
   status: RefreshStatus;
-  /** True only during a call of `refresh`, so that automatic refreshes show no spinner. */
-  isRefreshing: boolean;
-  refresh(): Promise<void>;
+  refreshConditions(): Promise<void>;
 }
 
 /** Loads a spot's conditions, and reloads them on foreground, on reconnect and each hour. */
@@ -30,7 +28,7 @@ export function useSpotConditions(spotId: string): SpotConditions {
     'conditions',
     state => state.refreshDetails,
   );
-  const { refreshInBackground, ...refreshState } = useConditionsRefresh(
+  const { status, refreshConditions } = useConditionsRefresh(
     useCallback(() => refreshDetails(spotId), [refreshDetails, spotId]),
   );
 
@@ -38,14 +36,14 @@ export function useSpotConditions(spotId: string): SpotConditions {
     summary && details && isNewerSummary(summary, details);
   useEffect(() => {
     if (areDetailsOutdated) {
-      refreshInBackground();
+      refreshConditions();
     }
-  }, [areDetailsOutdated, refreshInBackground]);
+  }, [areDetailsOutdated, refreshConditions]);
 
   const view = useMemo(
     () => (summary ? getDetailedView(summary, details) : null),
     [summary, details],
   );
 
-  return { view, ...refreshState };
+  return { view, status, refreshConditions };
 }

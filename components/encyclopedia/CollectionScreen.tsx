@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { listFirstSightings } from '@sumbi/models/collection';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
 import {
   EmptyState,
+  List,
   Screen,
   ScrollScreen,
   Section,
@@ -48,7 +48,7 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
   }
   return (
     <Screen>
-      <FlashList
+      <List
         data={entries}
         keyExtractor={({ species }) => species.id}
         renderItem={({ item }) => <SightingRow entry={item} />}

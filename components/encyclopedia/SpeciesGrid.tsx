@@ -1,9 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Species } from '@sumbi/models/catalog';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
+import { List } from '../common';
 import { useCollection } from '../species';
 import { SpeciesCard } from './SpeciesCard';
 
@@ -30,15 +29,10 @@ export function SpeciesGrid({
 }: SpeciesGridProps) {
   const collection = useCollection();
   const { width } = useWindowDimensions();
-  const gridRef = useRef<FlashListRef<Species>>(null);
-  useScrollToTop(gridRef);
-  useEffect(() => {
-    gridRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={gridRef}
+    <List
+      scrollResetKey={scrollResetKey}
       data={species}
       numColumns={Math.max(
         MIN_COLUMN_COUNT,
@@ -56,9 +50,6 @@ export function SpeciesGrid({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.grid}
     />
   );

@@ -2,16 +2,18 @@ import type { Species } from '@sumbi/models/catalog';
 import { compact, difference, xor } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, useAppStore } from '../common';
-import { ListHeading, SearchResultList } from '../logbook';
+import {
+  Button,
+  EmptyState,
+  List,
+  ListHeading,
+  SearchScreen,
+  useAppStore,
+} from '../common';
 import type { ScreenProps } from '../navigation';
 import { useSpeciesSearch } from '../species';
 import { useSendSelection } from './picker-selection';
-import {
-  createSectionItems,
-  PickerLayout,
-  SECTION_LIST_PROPS,
-} from './PickerLayout';
+import { createSectionItems, SECTION_LIST_PROPS } from './picker-sections';
 import { SpeciesOption } from './SpeciesOption';
 
 /** The matches of `query` in two sections: the species of the spot, then the others. */
@@ -64,15 +66,15 @@ export function SpeciesPickerScreen({
         });
 
   return (
-    <PickerLayout
+    <SearchScreen
       query={query}
       placeholder={t('logEditor.speciesPicker.search')}
       onChangeQuery={setQuery}
       footer={<Button label={doneLabel} onPress={() => navigation.goBack()} />}
     >
-      <SearchResultList
+      <List
         {...SECTION_LIST_PROPS}
-        query={deferredQuery}
+        scrollResetKey={deferredQuery}
         data={items}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
@@ -93,6 +95,6 @@ export function SpeciesPickerScreen({
           />
         }
       />
-    </PickerLayout>
+    </SearchScreen>
   );
 }

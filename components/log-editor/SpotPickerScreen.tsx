@@ -1,13 +1,20 @@
 import { createLogSpot, type DiveSpot } from '@sumbi/models/logbook';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, useFormatter } from '../common';
-import { ListHeading, SearchResultList, useDescribeSpot } from '../logbook';
+import {
+  EmptyState,
+  List,
+  ListHeading,
+  ListRow,
+  SearchScreen,
+  useFormatter,
+} from '../common';
+import { useDescribeSpot } from '../logbook';
 import { useCreateMySpot } from '../my-spots';
 import type { ScreenProps } from '../navigation';
 import { useInitialPositionRequest } from '../spots';
 import { useSendSelection } from './picker-selection';
-import { PickerLayout, SECTION_LIST_PROPS } from './PickerLayout';
+import { SECTION_LIST_PROPS } from './picker-sections';
 import { useSpotItems } from './use-spot-items';
 
 export function SpotPickerScreen({
@@ -45,14 +52,14 @@ export function SpotPickerScreen({
   }
 
   return (
-    <PickerLayout
+    <SearchScreen
       query={query}
       placeholder={t('logEditor.spotPicker.search')}
       onChangeQuery={setQuery}
     >
-      <SearchResultList
+      <List
         {...SECTION_LIST_PROPS}
-        query={deferredQuery}
+        scrollResetKey={deferredQuery}
         data={items}
         renderItem={renderItem}
         ListHeaderComponent={
@@ -74,6 +81,6 @@ export function SpotPickerScreen({
           />
         }
       />
-    </PickerLayout>
+    </SearchScreen>
   );
 }

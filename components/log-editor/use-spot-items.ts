@@ -9,7 +9,7 @@ import { COUNTRY_NAMES } from '../../services/country-names';
 import { useAppStore } from '../common';
 import { useNumberedDives } from '../logbook';
 import { useMySpotSearch } from '../my-spots';
-import { createSectionItems } from './PickerLayout';
+import { createSectionItems } from './picker-sections';
 
 /** The rows of the spot picker: the matches of `query`, or all spots in sections if it is empty. */
 export function useSpotItems(query: string): (string | DiveSpot)[] {

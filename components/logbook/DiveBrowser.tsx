@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DIVE_GROUPINGS } from '@sumbi/models/logbook';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import {
   createThemedStyles,
@@ -13,6 +13,7 @@ import {
   Chip,
   ChipRow,
   EmptyState,
+  PullToRefresh,
   Screen,
   SearchField,
   useAppStore,
@@ -29,16 +30,9 @@ type LogbookView = (typeof VIEWS)[number];
 
 function DiveResults({ view, query }: { view: LogbookView; query: string }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const syncRecords = useAppStore('records', state => state.syncRecords);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const dives = useDiveSearch(query);
-
-  function refreshDives() {
-    setIsRefreshing(true);
-    syncRecords().then(() => setIsRefreshing(false));
-  }
 
   if (dives.length === 0) {
     return (
@@ -56,13 +50,7 @@ function DiveResults({ view, query }: { view: LogbookView; query: string }) {
     query,
     contentContainerStyle: styles.listContent,
     ListFooterComponent: <DiveTotals dives={dives} />,
-    refreshControl: (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshDives}
-        tintColor={colors.accent}
-      />
-    ),
+    refreshControl: <PullToRefresh onRefresh={syncRecords} />,
   };
   return view === 'all' ? (
     <DiveList {...listProps} />

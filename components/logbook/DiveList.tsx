@@ -5,9 +5,8 @@ import {
   type NumberedDive,
 } from '@sumbi/models/logbook';
 import { useMemo } from 'react';
-import { useFormatter } from '../common';
+import { List, ListHeading, useFormatter } from '../common';
 import { DiveRow } from './DiveRow';
-import { ListHeading, SearchResultList } from './SearchResultList';
 
 type ListItem = MonthHeading | NumberedDive;
 
@@ -47,10 +46,11 @@ const renderItem = ({ item }: { item: ListItem }) =>
   );
 
 /** Lists dives from newest to oldest in month sections. */
-export function DiveList({ dives, ...props }: DiveListProps) {
+export function DiveList({ dives, query, ...props }: DiveListProps) {
   const items = useMemo(() => listMonthSections(dives), [dives]);
   return (
-    <SearchResultList
+    <List
+      scrollResetKey={query}
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}

@@ -1,8 +1,9 @@
 import { getDiveOutline } from '@sumbi/models/logbook';
 import type { DiveLog } from '@sumbi/models/records';
 import { useId } from 'react';
-import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../stylesheets/theme';
+import { WaterGradient } from '../common';
 
 interface DiveOutlineProps {
   log: Pick<DiveLog, 'depthProfile' | 'maxDepthM'>;
@@ -40,12 +41,7 @@ export function DiveOutline({
       height={height}
       testID={log.depthProfile ? 'depth-profile' : 'dive-schematic'}
     >
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.waterTop} />
-          <Stop offset="1" stopColor={colors.waterBottom} />
-        </LinearGradient>
-      </Defs>
+      <WaterGradient id={gradientId} />
       <Path d={`M${points} Z`} fill={`url(#${gradientId})`} />
       {guideFractions.map((fraction, index) => (
         <Line

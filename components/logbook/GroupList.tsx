@@ -8,10 +8,16 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountPill, Icon, Text, Touchable, useFormatter } from '../common';
+import {
+  CountPill,
+  Icon,
+  List,
+  Text,
+  Touchable,
+  useFormatter,
+} from '../common';
 import type { DiveListProps } from './DiveList';
 import { useRowStyles } from './row-styles';
-import { SearchResultList } from './SearchResultList';
 import { useGroupTitle } from './use-group-title';
 
 interface GroupRowProps {
@@ -59,15 +65,17 @@ function GroupRow({ grouping, group, query }: GroupRowProps) {
 export function GroupList({
   grouping,
   dives,
+  query,
   ...props
 }: DiveListProps & { grouping: DiveGrouping }) {
   const groups = useMemo(() => groupDives(dives, grouping), [dives, grouping]);
   return (
-    <SearchResultList
+    <List
+      scrollResetKey={query}
       data={groups}
       keyExtractor={group => group.value ?? ''}
       renderItem={({ item }) => (
-        <GroupRow grouping={grouping} group={item} query={props.query} />
+        <GroupRow grouping={grouping} group={item} query={query} />
       )}
       {...props}
     />

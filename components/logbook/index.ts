@@ -5,7 +5,6 @@ export * from './DiveRow';
 export * from './format-gas-mix';
 export * from './LogbookScreen';
 export * from './LogDiveButton';
-export * from './SearchResultList';
 export * from './SpotDivesSection';
 export * from './use-describe-spot';
 export * from './use-log-sync-state';

@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { createSearchIndex, searchItems } from '@sumbi/models/search';
 import { uniq } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { COUNTRY_NAMES } from '../../services/country-names';
-import { PAGE_MARGIN } from '../../stylesheets/theme';
 import type { Formatter } from '../../translation/formatter';
-import { ListRow, Screen, SearchField, useFormatter } from '../common';
+import { List, ListRow, SearchScreen, useFormatter } from '../common';
 import type { ScreenProps } from '../navigation';
 import { NoMatch } from './NoMatch';
 
@@ -37,20 +34,15 @@ export function CountryPickerScreen({
     query.trim() === '' ? uniq([selectedCode, null, ...matches]) : matches;
 
   return (
-    <Screen>
-      <SearchField
-        query={query}
-        placeholder={t('mySpots.country.search')}
-        onChangeQuery={setQuery}
-        style={styles.search}
-      />
-      <FlashList
-        // Each search starts at the top of its results.
-        key={query}
+    <SearchScreen
+      query={query}
+      placeholder={t('mySpots.country.search')}
+      onChangeQuery={setQuery}
+    >
+      <List
+        scrollResetKey={query}
         data={options}
         keyExtractor={String}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item: countryCode }) => (
           <ListRow
             title={
@@ -70,10 +62,6 @@ export function CountryPickerScreen({
         )}
         ListEmptyComponent={NoMatch}
       />
-    </Screen>
+    </SearchScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: PAGE_MARGIN, marginTop: 12, marginBottom: 4 },
-});

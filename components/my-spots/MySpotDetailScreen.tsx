@@ -2,11 +2,10 @@ import { hasPosition, type LocatedMySpot } from '@sumbi/models/my-spots';
 import type { MySpot } from '@sumbi/models/records';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
-import { useTheme } from '../../stylesheets/theme';
 import {
   ConfirmDialog,
   IconButton,
+  PullToRefresh,
   ScrollScreen,
   Section,
   Text,
@@ -38,19 +37,12 @@ function NotesAndDives({ spot }: { spot: MySpot }) {
 
 function SpotWithPosition({ spot }: { spot: LocatedMySpot }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const conditions = useMySpotConditions(spot);
-  const { view, isRefreshing, refresh } = conditions;
+  const { view, refreshConditions } = conditions;
   return (
     <ScrollScreen
       footer={<LogDiveButton spotId={spot.id} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={refreshConditions} />}
     >
       <MySpotHeading spot={spot} />
       <ConditionsSection

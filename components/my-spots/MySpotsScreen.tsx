@@ -1,12 +1,13 @@
 import { listMySpotEntries } from '@sumbi/models/my-spots';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN, useTheme } from '../../stylesheets/theme';
+import { StyleSheet, View } from 'react-native';
+import { PAGE_MARGIN } from '../../stylesheets/theme';
 import {
   Button,
   EmptyState,
   Notice,
+  PullToRefresh,
   Screen,
   ScrollScreen,
   SearchField,
@@ -49,7 +50,6 @@ function NoSpots({ onAdd }: { onAdd(): void }) {
 
 export function MySpotsScreen({ navigation }: ScreenProps<'MySpots'>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const openSpot = useOpenMySpot();
   const spotsById = useAppStore('records', state => state.records.mySpot);
   const logsById = useAppStore('records', state => state.records.diveLog);
@@ -57,7 +57,7 @@ export function MySpotsScreen({ navigation }: ScreenProps<'MySpots'>) {
     () => listMySpotEntries(spotsById.values(), logsById.values()),
     [spotsById, logsById],
   );
-  const { status, isRefreshing, refresh } = useMySpotPrefetch(
+  const { status, refreshConditions } = useMySpotPrefetch(
     useMemo(() => entries.map(({ spot }) => spot), [entries]),
   );
   const [query, setQuery] = useState('');
@@ -88,7 +88,7 @@ export function MySpotsScreen({ navigation }: ScreenProps<'MySpots'>) {
           <Notice
             icon="cloud-off-outline"
             message={t(`mySpots.list.${status}`)}
-            action={{ label: t('common.retry'), onPress: refresh }}
+            action={{ label: t('common.retry'), onPress: refreshConditions }}
           />
         </View>
       )}
@@ -99,13 +99,7 @@ export function MySpotsScreen({ navigation }: ScreenProps<'MySpots'>) {
         renderItem={({ item: { spot, diveCount } }) => (
           <MySpotRow spot={spot} diveCount={diveCount} onPress={openSpot} />
         )}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.accent}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refreshConditions} />}
         ListEmptyComponent={NoMatch}
       />
     </Screen>

@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
-  type NativeStackHeaderProps,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -13,7 +12,6 @@ import { createNavigationTheme } from '../../stylesheets/library-themes';
 import { useTheme } from '../../stylesheets/theme';
 import { AboutScreen, PrivacyScreen } from '../about';
 import { AchievementsScreen, UnlockToast } from '../achievements';
-import { HeaderBar, IconButton } from '../common';
 import { CollectionScreen, SpeciesDetailScreen } from '../encyclopedia';
 import { FavoriteButton, FavoritesScreen } from '../favorites';
 import { ImportExportScreen } from '../import-export';
@@ -49,33 +47,11 @@ import { SpotDetailScreen } from '../spot-detail';
 import { StatsScreen } from '../stats';
 import { SyncScreen } from '../sync';
 import type { RootStackParamList, ScreenProps } from './routes';
+import { SCREEN_TITLE_KEYS } from './screen-titles';
+import { StackHeader } from './StackHeader';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-function StackHeader({ navigation, options, back }: NativeStackHeaderProps) {
-  const { t } = useTranslation();
-  return (
-    <HeaderBar
-      title={options.title}
-      left={
-        back && (
-          <IconButton
-            icon="arrow-left"
-            color="onPrimary"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )
-      }
-      right={options.headerRight?.({})}
-    />
-  );
-}
-
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  header: props => <StackHeader {...props} />,
-};
 
 const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
@@ -99,7 +75,15 @@ export function RootNavigator({
 
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={({ route }) => {
+          const titleKey = SCREEN_TITLE_KEYS[route.name];
+          return {
+            title: titleKey && t(titleKey),
+            header: props => <StackHeader {...props} />,
+          };
+        }}
+      >
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}
@@ -110,56 +94,26 @@ export function RootNavigator({
           component={SpotDetailScreen}
           options={getSpotDetailOptions}
         />
-        <Stack.Screen
-          name="MySpots"
-          component={MySpotsScreen}
-          options={{ title: t('mySpots.title') }}
-        />
+        <Stack.Screen name="MySpots" component={MySpotsScreen} />
         <Stack.Screen name="MySpotDetail" component={MySpotDetailScreen} />
         <Stack.Screen name="MySpotEditor" component={MySpotEditorScreen} />
         <Stack.Screen
           name="PositionPicker"
           component={PositionPickerScreen}
           options={{
-            title: t('mySpots.position.chooseOnMap'),
             // On iOS, the back gesture would take over a pan to the right.
             gestureEnabled: false,
           }}
         />
-        <Stack.Screen
-          name="CountryPicker"
-          component={CountryPickerScreen}
-          options={{ title: t('mySpots.country.label') }}
-        />
-        <Stack.Screen
-          name="Favorites"
-          component={FavoritesScreen}
-          options={{ title: t('favorites.title') }}
-        />
-        <Stack.Screen
-          name="Reviews"
-          component={ReviewsScreen}
-          options={{ title: t('reviews.title') }}
-        />
-        <Stack.Screen
-          name="ReviewEditor"
-          component={ReviewEditorScreen}
-          options={{ title: t('reviews.own') }}
-        />
-        <Stack.Screen
-          name="BlockedAuthors"
-          component={BlockedAuthorsScreen}
-          options={{ title: t('reviews.blocked.title') }}
-        />
-        <Stack.Screen
-          name="Sync"
-          component={SyncScreen}
-          options={{ title: t('sync.title') }}
-        />
+        <Stack.Screen name="CountryPicker" component={CountryPickerScreen} />
+        <Stack.Screen name="Favorites" component={FavoritesScreen} />
+        <Stack.Screen name="Reviews" component={ReviewsScreen} />
+        <Stack.Screen name="ReviewEditor" component={ReviewEditorScreen} />
+        <Stack.Screen name="BlockedAuthors" component={BlockedAuthorsScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen
           name="Recommendations"
           component={RecommendationsScreen}
-          options={{ title: t('recommendations.title') }}
         />
         <Stack.Screen name="DiveGroup" component={DiveGroupScreen} />
         <Stack.Screen name="LogDetail" component={LogDetailScreen} />
@@ -172,67 +126,19 @@ export function RootNavigator({
             ),
           })}
         />
-        <Stack.Screen
-          name="SpotPicker"
-          component={SpotPickerScreen}
-          options={{ title: t('logEditor.spotPicker.title') }}
-        />
-        <Stack.Screen
-          name="SpeciesPicker"
-          component={SpeciesPickerScreen}
-          options={{ title: t('logEditor.speciesPicker.title') }}
-        />
+        <Stack.Screen name="SpotPicker" component={SpotPickerScreen} />
+        <Stack.Screen name="SpeciesPicker" component={SpeciesPickerScreen} />
         <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
-        <Stack.Screen
-          name="Collection"
-          component={CollectionScreen}
-          options={{ title: t('encyclopedia.collection.title') }}
-        />
-        <Stack.Screen
-          name="Stats"
-          component={StatsScreen}
-          options={{ title: t('stats.title') }}
-        />
-        <Stack.Screen
-          name="Achievements"
-          component={AchievementsScreen}
-          options={{ title: t('achievements.title') }}
-        />
-        <Stack.Screen
-          name="ImportExport"
-          component={ImportExportScreen}
-          options={{ title: t('importExport.title') }}
-        />
-        <Stack.Screen
-          name="Settings"
-          component={SettingsScreen}
-          options={{ title: t('settings.title') }}
-        />
-        <Stack.Screen
-          name="About"
-          component={AboutScreen}
-          options={{ title: t('about.title') }}
-        />
-        <Stack.Screen
-          name="Privacy"
-          component={PrivacyScreen}
-          options={{ title: t('about.privacy.title') }}
-        />
-        <Stack.Screen
-          name="DisplayName"
-          component={DisplayNameScreen}
-          options={{ title: t('signIn.displayName.label') }}
-        />
-        <Stack.Screen
-          name="PriorDives"
-          component={PriorDivesScreen}
-          options={{ title: t('settings.priorDives.title') }}
-        />
-        <Stack.Screen
-          name="DeleteAccount"
-          component={DeleteAccountScreen}
-          options={{ title: t('settings.deleteAccount.title') }}
-        />
+        <Stack.Screen name="Collection" component={CollectionScreen} />
+        <Stack.Screen name="Stats" component={StatsScreen} />
+        <Stack.Screen name="Achievements" component={AchievementsScreen} />
+        <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+        <Stack.Screen name="PriorDives" component={PriorDivesScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen
           name="SignIn"
           component={SignInScreen}

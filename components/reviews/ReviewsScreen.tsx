@@ -1,9 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN, useTheme } from '../../stylesheets/theme';
-import { Button, Screen, useAppStore } from '../common';
+import { StyleSheet, View } from 'react-native';
+import { PAGE_MARGIN } from '../../stylesheets/theme';
+import { Button, List, PullToRefresh, Screen, useAppStore } from '../common';
 import type { ScreenProps } from '../navigation';
 import { LoadFailureNotice, ReviewSkeleton } from './load-states';
 import { ReviewRow } from './ReviewRow';
@@ -11,9 +9,6 @@ import { ReviewsOverview } from './ReviewsOverview';
 import { SpotTitle } from './SpotTitle';
 import { useReviewMenu } from './use-review-menu';
 import { useSpotReviews, type SpotReviewsView } from './use-spot-reviews';
-
-/** FlashList otherwise scrolls when blocking an author removes the first visible row. */
-const SCROLL_ANCHORING = { disabled: true };
 
 function NextPageFooter({
   reviews: { page, firstPageStatus, nextPageStatus },
@@ -46,36 +41,21 @@ function NextPageFooter({
 
 export function ReviewsScreen({ route }: ScreenProps<'Reviews'>) {
   const { spotId } = route.params;
-  const { colors } = useTheme();
   const { openMenu, menuSheet } = useReviewMenu();
   const reviews = useSpotReviews(spotId);
   const loadNextPage = useAppStore('reviews', state => state.loadNextPage);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await reviews.refreshReviews();
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen footer={<Button icon="pencil-outline" {...reviews.editorAction} />}>
-      <FlashList
+      <List
         data={reviews.visibleReviews}
         keyExtractor={review => review.id}
         renderItem={({ item }) => (
           <ReviewRow review={item} onOpenMenu={openMenu} />
         )}
         onEndReached={() => loadNextPage(spotId)}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshList}
-            tintColor={colors.accent}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={reviews.refreshReviews} />}
         ListHeaderComponent={
           <View style={styles.header}>
             <SpotTitle spotId={spotId} />

@@ -2,14 +2,12 @@ import { hemisphereSchema } from '@sumbi/models/geo';
 import { LANGUAGES } from '@sumbi/models/language';
 import { UNIT_SYSTEMS } from '@sumbi/models/units';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Settings } from '../../stores/settings-store';
-import { PAGE_MARGIN } from '../../stylesheets/theme';
 import { LANGUAGE_NAMES } from '../../translation';
 import {
+  ListHeading,
   ListRow,
   ScrollScreen,
-  Section,
   useAppStore,
   useFormatter,
   useTrySave,
@@ -31,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <ScrollScreen hasMargin={false}>
-      <Section title={t('settings.sections.general')} style={styles.heading} />
+      <ListHeading title={t('settings.sections.general')} />
       <PickerRow
         icon="translate"
         title={t('settings.language')}
@@ -64,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
       {account && profile && (
         <>
-          <Section title={t('common.tabs.Logbook')} style={styles.heading} />
+          <ListHeading title={t('common.tabs.Logbook')} />
           <ListRow
             icon="counter"
             title={t('settings.priorDives.title')}
@@ -72,10 +70,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('PriorDives')}
           />
 
-          <Section
-            title={t('settings.sections.account')}
-            style={styles.heading}
-          />
+          <ListHeading title={t('settings.sections.account')} />
           <ListRow
             icon="account-outline"
             title={t('signIn.displayName.label')}
@@ -105,7 +100,3 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: 20, paddingHorizontal: PAGE_MARGIN },
-});

@@ -2,10 +2,10 @@ import type { SpeciesImageVariant } from '@sumbi/models/catalog';
 import { Image } from 'expo-image';
 import { useId, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { bundledSpeciesImages } from '../../catalog/build/species-images';
-import { createThemedStyles, RADII, useTheme } from '../../stylesheets/theme';
-import { Icon, useAppStore, useDeviceServices } from '../common';
+import { createThemedStyles, RADII } from '../../stylesheets/theme';
+import { Icon, useAppStore, useDeviceServices, WaterGradient } from '../common';
 
 interface SpeciesImageProps {
   speciesId: string;
@@ -14,17 +14,11 @@ interface SpeciesImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function WaterGradient() {
-  const { colors } = useTheme();
+function WaterBackground() {
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.waterTop} />
-          <Stop offset="1" stopColor={colors.waterBottom} />
-        </LinearGradient>
-      </Defs>
+      <WaterGradient id={gradientId} />
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
     </Svg>
   );
@@ -56,7 +50,7 @@ export function SpeciesImage({
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {variant === 'color' && <WaterGradient />}
+      {variant === 'color' && <WaterBackground />}
       {source && source !== failedSource ? (
         <Image
           source={source}

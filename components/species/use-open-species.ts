@@ -1,18 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
+import { usePushScreen } from '../common';
 
-/** Pushes Species Detail, which can already be lower in the stack for another species. */
 export function useOpenSpecies(): (speciesId: string) => void {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   return useCallback(
-    speciesId => {
-      // After the first press of a double tap, this screen is no longer focused.
-      if (navigation.isFocused()) {
-        Keyboard.dismiss();
-        navigation.dispatch(StackActions.push('SpeciesDetail', { speciesId }));
-      }
-    },
-    [navigation],
+    speciesId => pushScreen('SpeciesDetail', { speciesId }),
+    [pushScreen],
   );
 }

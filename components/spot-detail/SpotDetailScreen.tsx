@@ -2,9 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { Spot } from '@sumbi/models/catalog';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
-import { PAGE_MARGIN, TYPOGRAPHY, useTheme } from '../../stylesheets/theme';
-import { EmptyState, ScrollScreen, useAppStore, useFormatter } from '../common';
+import { PAGE_MARGIN, TYPOGRAPHY } from '../../stylesheets/theme';
+import {
+  EmptyState,
+  PullToRefresh,
+  ScrollScreen,
+  useAppStore,
+  useFormatter,
+} from '../common';
 import { ConditionsSection, useSpotConditions } from '../conditions';
 import { LogDiveButton, SpotDivesSection } from '../logbook';
 import type { ScreenProps } from '../navigation';
@@ -22,7 +27,6 @@ const TITLE_SCROLL_OFFSET = PAGE_MARGIN + TYPOGRAPHY.title.lineHeight;
 
 function SpotDetail({ spot }: { spot: Spot }) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { localizeText } = useFormatter();
   const conditions = useSpotConditions(spot.id);
   const listing = useSpotListings(useMemo(() => [spot], [spot]))[0]!;
@@ -40,13 +44,13 @@ function SpotDetail({ spot }: { spot: Spot }) {
         setIsNameHidden(contentOffset.y > TITLE_SCROLL_OFFSET)
       }
       refreshControl={
-        <RefreshControl
-          refreshing={conditions.isRefreshing}
-          onRefresh={() => {
-            conditions.refresh();
-            refreshReviews(spot.id);
-          }}
-          tintColor={colors.accent}
+        <PullToRefresh
+          onRefresh={() =>
+            Promise.all([
+              conditions.refreshConditions(),
+              refreshReviews(spot.id),
+            ])
+          }
         />
       }
     >

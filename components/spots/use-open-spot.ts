@@ -1,18 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
+import { usePushScreen } from '../common';
 
-/** Pushes Spot Detail, so that going back from a nearby spot returns to the previous one. */
 export function useOpenSpot(): (spotId: string) => void {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   return useCallback(
-    spotId => {
-      // After the first press of a double tap, this screen is no longer focused.
-      if (navigation.isFocused()) {
-        Keyboard.dismiss();
-        navigation.dispatch(StackActions.push('SpotDetail', { spotId }));
-      }
-    },
-    [navigation],
+    spotId => pushScreen('SpotDetail', { spotId }),
+    [pushScreen],
   );
 }

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnlocked } from '@sumbi/models/achievements';
-import { getDeviceDateTime } from '@sumbi/models/collection';
-import { getYearMonth, type NumberedDive } from '@sumbi/models/logbook';
+import {
+  getDeviceDateTime,
+  getYearMonth,
+  type NumberedDive,
+} from '@sumbi/models/logbook';
 import { countDivesByRecentMonth } from '@sumbi/models/stats';
 import { useTranslation } from 'react-i18next';
 import { Notice, Section, useAppStore, useFormatter } from '../common';

@@ -62,6 +62,11 @@ export async function runScenario(
     timezoneId: 'Asia/Tokyo',
   });
   page.on('pageerror', error => console.error(error));
+  // A phone reads these images from its bundle, so they must load in offline scenarios too.
+  await page.route('**/assets/*.webp', async route => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({ body: Buffer.from(await response.arrayBuffer()) });
+  });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 

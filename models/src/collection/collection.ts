@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 import type { Species } from '../catalog';
+import { getDeviceDateTime } from '../logbook';
 import type { DiveLog, SeenSpecies } from '../records';
-import { getDeviceDateTime } from './device-time';
 
 export interface CollectionEntry {
   species: Species;

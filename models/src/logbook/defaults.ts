@@ -7,8 +7,8 @@ import type { NumberedDive } from './numbering';
 import { createLogSpot, type DiveSpot } from './spots';
 import {
   addMinutes,
-  convertToDateTime,
   getDate,
+  getDeviceDateTime,
   getEndDateTime,
 } from './timing';
 
@@ -50,7 +50,7 @@ function getCurrentDateTime(
   const timeZone = spotId && spotsById.get(spotId)?.timeZone;
   return timeZone
     ? getWallClockDateTime(now, timeZone)
-    : addMinutes(convertToDateTime(now), -now.getTimezoneOffset());
+    : getDeviceDateTime(now);
 }
 
 /** Returns the time at the spot one hour ago, moved towards the present so that it follows the latest dive. */

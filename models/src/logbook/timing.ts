@@ -54,3 +54,8 @@ export function getLatestDateTime(
 ): string {
   return getWallClockDateTime(now, timeZone ?? 'Pacific/Kiritimati');
 }
+
+/** Returns the wall-clock time in the device's time zone, in the format of a log's `dateTime`. */
+export function getDeviceDateTime(time: Date): string {
+  return addMinutes(convertToDateTime(time), -time.getTimezoneOffset());
+}
