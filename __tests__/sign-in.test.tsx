@@ -7,7 +7,11 @@ import {
 } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
 import { signInDevice } from './support/sign-in-device';
-import { completeSignIn, requestCodeOnScreen } from './support/sign-in-flow';
+import {
+  completeSignIn,
+  enterCode,
+  requestCodeOnScreen,
+} from './support/sign-in-flow';
 import { createTestDevice } from './support/test-device';
 
 const server = setUpServerProcess();
@@ -66,7 +70,7 @@ test('a wrong code is explained on its field', async () => {
   await openSignIn();
   const code = await requestCodeOnScreen(server, 'wrong-code@sumbi.test');
 
-  await enterText('Six-digit code', code === '000000' ? '111111' : '000000');
+  await enterCode(code === '000000' ? '111111' : '000000');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /That code doesn’t match/,
@@ -77,7 +81,7 @@ test('a code pasted with spaces is accepted', async () => {
   await openSignIn();
   const code = await requestCodeOnScreen(server, 'pasted-code@sumbi.test');
 
-  await enterText('Six-digit code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
+  await enterCode(` ${code.slice(0, 3)} ${code.slice(3)} `);
 
   expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
 });

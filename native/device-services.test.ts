@@ -5,8 +5,7 @@ import { Linking } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { createDeviceServices } from './device-services';
 
-jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('react-native-share', () => ({}));
+jest.mock('./documents', () => ({}));
 jest.mock('@react-native-clipboard/clipboard', () => ({
   setString: jest.fn(),
 }));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressControl } from './render-app';
 
 /** Requests a code on the open Sign-in screen and returns it. */
@@ -10,10 +10,17 @@ export async function requestCodeOnScreen(server, email) {
   return server.callMethod('mailer.getLastCode', email);
 }
 
+/** Sends one change event, as autofill does: a complete code can remove the field before a blur. */
+export async function enterCode(code) {
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Six-digit code'),
+    code,
+  );
+}
+
 /** Completes the open Sign-in screen: for the existing account `email`, or for a new account. */
 export async function completeSignIn(server, email) {
-  await enterText(
-    'Six-digit code',
+  await enterCode(
     await requestCodeOnScreen(server, email ?? `${randomUUID()}@sumbi.test`),
   );
   if (!email) {
