@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MEDIA_QUOTA_GB } from '@sumbi/models/media';
 import type { MediaItem } from '@sumbi/models/records';
 import { zip } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ function UploadNotice({
       <Notice
         icon="alert-circle-outline"
         iconColor="error"
-        message={t(`media.notices.${failure}`)}
+        message={t(`media.notices.${failure}`, { quotaGb: MEDIA_QUOTA_GB })}
         action={{ label: t('common.retry'), onPress: retryFailedUploads }}
       />
     );

@@ -15,6 +15,7 @@ const BADGES: Record<
   uploaded: { icon: 'check', backgroundColor: SCORE_FILLS.excellent },
   failed: { icon: 'exclamation-thick', backgroundColor: SCORE_FILLS.danger },
   rejected: { icon: 'exclamation-thick', backgroundColor: SCORE_FILLS.danger },
+  overQuota: { icon: 'cloud-alert', backgroundColor: SCORE_FILLS.danger },
 };
 
 function UploadProgress({ mediaId }: { mediaId: string }) {

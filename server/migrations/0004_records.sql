@@ -26,8 +26,11 @@ CREATE TABLE idempotency_keys (
 CREATE TABLE pending_file_deletions (
   owner_id uuid,
   media_id text,
+  -- When the media cleaner last tried to delete the files.
+  attempted_at timestamptz NOT NULL DEFAULT '-infinity',
   PRIMARY KEY (owner_id, media_id)
 );
+CREATE INDEX ON pending_file_deletions (attempted_at);
 
 CREATE FUNCTION queue_file_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

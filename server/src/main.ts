@@ -12,6 +12,7 @@ import { createMediaStore } from './media/configured-store';
 import { assertMigrated } from './migrations';
 import { runCommand } from './run-command';
 import { createChatCompletionsScorer } from './scoring/chat-completions';
+import { loadTideLibrary } from './tides/station-tides';
 import { createOpenMeteoProvider } from './weather/open-meteo';
 
 runCommand(async () => {
@@ -42,6 +43,8 @@ runCommand(async () => {
     trustedProxyCount: config.TRUST_PROXY,
   });
 
+  // Loading blocks the event loop, which would delay the first requests.
+  await loadTideLibrary();
   const server = await startHttpServer(app, {
     host: config.LISTEN_HOST,
     port: config.PORT,

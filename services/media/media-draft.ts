@@ -1,7 +1,7 @@
 import type { MediaItem } from '@sumbi/models/records';
 
 /** A media item before its log is saved. */
-export type DraftItem = Omit<MediaItem, 'logId' | 'status'>;
+export type DraftItem = Omit<MediaItem, 'logId' | 'status' | 'sizeBytes'>;
 
 /** The unsaved media changes of one Log Editor. */
 export interface MediaDraft {

@@ -10,7 +10,9 @@ export type UploadStatus =
   /** The transfer failed. It is retried automatically. */
   | 'failed'
   /** The server refused the content. */
-  | 'rejected';
+  | 'rejected'
+  /** The account's storage is full. */
+  | 'overQuota';
 
 export function getUploadStatus(
   item: MediaItem,
@@ -33,8 +35,8 @@ export function getUploadStatus(
   if (attempt?.status === 'uploading') {
     return 'uploading';
   }
-  if (item.status === 'failed' && attempt?.status !== 'retryRequested') {
-    return 'rejected';
+  if (item.status !== 'pending' && attempt?.status !== 'retryRequested') {
+    return item.status === 'overQuota' ? 'overQuota' : 'rejected';
   }
   if (attempt?.status === 'failed') {
     return 'failed';
@@ -43,5 +45,5 @@ export function getUploadStatus(
 }
 
 export function isUploadFailure(status: UploadStatus) {
-  return status === 'failed' || status === 'rejected';
+  return status === 'failed' || status === 'rejected' || status === 'overQuota';
 }

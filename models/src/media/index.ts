@@ -5,6 +5,9 @@ export type MediaKind = MediaItem['kind'];
 
 export const MAX_FILE_SIZES_MB = { photo: 25, video: 300 };
 
+/** The most that the photos and videos of one account can take on the server. */
+export const MEDIA_QUOTA_GB = 20;
+
 /** The MP4 and QuickTime containers, which both phone platforms can play. */
 export const VIDEO_MIME_TYPES = [
   'video/mp4',

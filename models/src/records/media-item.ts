@@ -15,8 +15,12 @@ export const mediaItemSchema = z.object({
     .max(MAX_VIDEO_DURATION_S)
     .nullable()
     .default(null),
-  /** Only the server changes it. */
-  status: z.enum(['pending', 'uploaded', 'failed']).default('pending'),
+  /** Only the server changes it. `failed` and `overQuota` mean that it refused the file. */
+  status: z
+    .enum(['pending', 'uploaded', 'failed', 'overQuota'])
+    .default('pending'),
+  /** Null until the server has the file. */
+  sizeBytes: z.int().min(0).nullable().default(null),
   createdAt: z.iso.datetime(),
 });
 export type MediaItem = z.infer<typeof mediaItemSchema>;

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 import type { Spot } from '@sumbi/models/catalog';
 import {
   DAY_MS,
@@ -7,6 +6,7 @@ import {
   MINUTE_MS,
 } from '@sumbi/models/conditions';
 import { chunk, noop, sortBy } from 'es-toolkit';
+import { createBackgroundLoop } from '../background-loop';
 import { createCatalogCache } from '../catalog/catalog-cache';
 import { WeatherRequestError } from '../weather/weather-provider';
 import type { ConditionsContext } from './context';
@@ -48,8 +48,11 @@ export function createBackgroundRefresh(
   const { pool, clock, logger, quota, getCacheKey } = context;
   const catalogCache = createCatalogCache(pool);
   const refresherId = randomUUID();
-  const stopController = new AbortController();
-  let loop: Promise<void> | undefined;
+  const loop = createBackgroundLoop({
+    intervalMs: CYCLE_INTERVAL_MS,
+    runCycle: refreshDueSpots,
+    onError: error => logger.error({ err: error }, 'Background refresh failed'),
+  });
   let scoringQueue = Promise.resolve();
   let failedSpotCount = 0;
   let pausedUntilMs = 0;
@@ -57,7 +60,7 @@ export function createBackgroundRefresh(
   async function canFetch(): Promise<boolean> {
     const now = clock.now();
     return (
-      !stopController.signal.aborted &&
+      !loop.isStopped() &&
       (await acquireRefresherLease(
         pool,
         refresherId,
@@ -143,26 +146,13 @@ export function createBackgroundRefresh(
     }
   }
 
-  async function runLoop(): Promise<void> {
-    const { signal } = stopController;
-    while (!signal.aborted) {
-      await refreshDueSpots().catch(error =>
-        logger.error({ err: error }, 'Background refresh failed'),
-      );
-      await delay(CYCLE_INTERVAL_MS, undefined, { signal }).catch(noop);
-    }
-    // If the database is unreachable, the lease expires instead.
-    await releaseRefresherLease(pool, refresherId).catch(noop);
-  }
-
   return {
     refreshDueSpots,
-    startLoop(): void {
-      loop ??= runLoop();
-    },
+    startLoop: loop.startLoop,
     async stopLoop(): Promise<void> {
-      stopController.abort();
-      await loop;
+      await loop.stopLoop();
+      // If the database is unreachable, the lease expires instead.
+      await releaseRefresherLease(pool, refresherId).catch(noop);
     },
   };
 }

@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   type ConditionsList,
 } from '@sumbi/models/conditions';
+import { chunk, compact } from 'es-toolkit';
 import type { Pool } from 'pg';
 import type { CatalogCache } from '../catalog/catalog-cache';
 import type { Clock } from '../clock';
@@ -11,6 +12,9 @@ import { coalesceCalls } from '../coalesce-calls';
 import { prepareJson, type PreparedJson } from '../http/prepared-json';
 import { getCacheVersion, type CacheState } from './queries';
 import { isCacheFresh, type ConditionsService } from './service';
+
+/** Reading one series at a time is slow behind a busy pool, and all at once takes too much memory. */
+const CONCURRENT_READ_COUNT = 20;
 
 export interface ResponseCacheDependencies {
   pool: Pool;
@@ -93,12 +97,14 @@ export function createResponseCache({
       items: [],
       source: conditionsService.source,
     };
-    // Sequential, so that one series is in memory at a time.
-    for (const { spot, state } of entriesBySpotId.values()) {
-      const summary = state?.fetchedAt && (await getSummary(spot, state));
-      if (summary) {
-        list.items.push(summary);
-      }
+    const fetchedEntries = [...entriesBySpotId.values()].filter(
+      ({ state }) => state?.fetchedAt,
+    );
+    for (const entries of chunk(fetchedEntries, CONCURRENT_READ_COUNT)) {
+      const summaries = await Promise.all(
+        entries.map(({ spot, state }) => getSummary(spot, state)),
+      );
+      list.items.push(...compact(summaries));
     }
     return prepareJson(list);
   }

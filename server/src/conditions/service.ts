@@ -9,7 +9,7 @@ import {
   type WeatherSource,
 } from '@sumbi/models/conditions';
 import { ApiError } from '../http/api-error';
-import { loadTideLibrary, predictStationTides } from '../tides/station-tides';
+import { predictStationTides } from '../tides/station-tides';
 import { createBackgroundRefresh } from './background-refresh';
 import {
   createConditionsContext,
@@ -74,12 +74,7 @@ export function createConditionsService(
     source,
     refreshSite: createOnDemandRefresh(context, fetcher),
     refreshDueSpots: backgroundRefresh.refreshDueSpots,
-
-    startBackgroundRefresh() {
-      // Loaded now, it does not delay the first request.
-      loadTideLibrary();
-      backgroundRefresh.startLoop();
-    },
+    startBackgroundRefresh: backgroundRefresh.startLoop,
 
     async listCacheStates(sites) {
       const keys = sites.map(getCacheKey);

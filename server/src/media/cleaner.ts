@@ -1,7 +1,6 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { noop } from 'es-toolkit';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createBackgroundLoop } from '../background-loop';
 import type { Clock } from '../clock';
 import { getFileKeys, type MediaStore } from './media-store';
 import {
@@ -29,9 +28,11 @@ export function createMediaCleaner({
   logger: Logger;
   mediaStore: MediaStore;
 }) {
-  const stopController = new AbortController();
-  const { signal } = stopController;
-  let loop: Promise<void> | undefined;
+  const { startLoop, stopLoop, isStopped } = createBackgroundLoop({
+    intervalMs: CYCLE_INTERVAL_MS,
+    runCycle: removeUnusedFiles,
+    onError: error => logger.error({ err: error }, 'Media cleanup failed'),
+  });
 
   function getPastTime(ageMs: number): Date {
     return new Date(clock.now().getTime() - ageMs);
@@ -52,7 +53,7 @@ export function createMediaCleaner({
       mediaStore.stagingDirectory,
       getPastTime(MAX_STAGED_FILE_AGE_MS),
     );
-    while (!signal.aborted) {
+    while (!isStopped()) {
       const deletion = await claimPendingDeletion(pool, {
         now: clock.now(),
         cutoffTime: getPastTime(DELETION_REPEAT_DELAY_MS),
@@ -64,23 +65,5 @@ export function createMediaCleaner({
     }
   }
 
-  async function runLoop(): Promise<void> {
-    while (!signal.aborted) {
-      await removeUnusedFiles().catch(error =>
-        logger.error({ err: error }, 'Media cleanup failed'),
-      );
-      await delay(CYCLE_INTERVAL_MS, undefined, { signal }).catch(noop);
-    }
-  }
-
-  return {
-    removeUnusedFiles,
-    startLoop(): void {
-      loop ??= runLoop();
-    },
-    async stopLoop(): Promise<void> {
-      stopController.abort();
-      await loop;
-    },
-  };
+  return { removeUnusedFiles, startLoop, stopLoop };
 }

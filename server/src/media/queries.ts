@@ -16,7 +16,7 @@ export interface PendingDeletion extends MediaReference {
 export function recordUploadResult(
   pool: Pool,
   { ownerId, mediaId }: MediaReference,
-  changes: Partial<Pick<MediaItem, 'status' | 'durationS'>>,
+  changes: Partial<Pick<MediaItem, 'status' | 'durationS' | 'sizeBytes'>>,
 ): Promise<MediaItem> {
   return runTransaction(pool, async database => {
     const scope = { database, ownerId };
@@ -29,6 +29,19 @@ export function recordUploadResult(
     await writeRecords(scope, 'mediaItem', [updatedItem]);
     return updatedItem;
   });
+}
+
+/** Returns the total size of the owner's uploaded files. */
+export async function getStoredBytes(
+  pool: Pool,
+  ownerId: string,
+): Promise<number> {
+  const { rows } = await pool.query(
+    `SELECT coalesce(sum((content ->> 'sizeBytes')::bigint), 0) AS total
+    FROM records WHERE owner_id = $1 AND type = 'mediaItem'`,
+    [ownerId],
+  );
+  return Number(rows[0].total);
 }
 
 /** Takes one deletion that was not attempted since `cutoffTime`, so that other instances skip it. */

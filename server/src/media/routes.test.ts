@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { MovOutputFormat, Mp4OutputFormat } from 'mediabunny';
 import sharp from 'sharp';
 import request from 'supertest';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createUser } from '../../../__tests__/support/accounts';
 import {
   createMediaItem,
   waitForStagedFileCount,
 } from '../../../__tests__/support/media-server';
+import { createPhotoInput } from '../../../__tests__/support/records';
 import { startTestServer } from '../../../__tests__/support/test-server';
 import { createSyntheticVideo } from '../../../dev/synthetic-video';
 import { createLogger } from '../logger';
@@ -135,6 +136,49 @@ describe('an upload', () => {
     );
     await photo.putContent(JPEG).expect(503);
     expect(await getSyncedStatus(photo)).toBe('pending');
+  });
+});
+
+describe('an account that is one photo short of its 20 GB', () => {
+  let earlierPhoto;
+
+  async function uploadPhoto() {
+    const { user, logId } = earlierPhoto;
+    const { body: item } = await user.api
+      .post('/v1/media')
+      .send(createPhotoInput(logId));
+    const putContent = () => user.api.put(item.uploadPath).send(JPEG);
+    await putContent();
+    return { id: item.id, user, putContent };
+  }
+
+  beforeEach(async () => {
+    earlierPhoto = await createUploadedPhoto();
+    await server.pool.query(
+      'UPDATE records SET content = content || $2 WHERE id = $1',
+      [earlierPhoto.id, { sizeBytes: 21_474_836_480 - JPEG.length }],
+    );
+  });
+
+  test('uploads one more photo but not two', async () => {
+    const photos = [await uploadPhoto(), await uploadPhoto()];
+    expect(await Promise.all(photos.map(getSyncedStatus))).toEqual([
+      'uploaded',
+      'overQuota',
+    ]);
+  });
+
+  test('uploads a refused photo after deleting another', async () => {
+    await uploadPhoto();
+    const refusedPhoto = await uploadPhoto();
+    await earlierPhoto.user.api.delete(earlierPhoto.itemPath);
+    await refusedPhoto.putContent().expect(200);
+  });
+
+  test('does not limit another account', async () => {
+    await uploadPhoto();
+    const otherPhoto = await createMediaItem(server);
+    await otherPhoto.putContent(JPEG).expect(200);
   });
 });
 

@@ -1,12 +1,19 @@
-import { getMaxSizeBytes, type MediaKind } from '@sumbi/models/media';
+import { stat } from 'node:fs/promises';
+import {
+  getMaxSizeBytes,
+  MEDIA_QUOTA_GB,
+  type MediaKind,
+} from '@sumbi/models/media';
 import type { MediaItem } from '@sumbi/models/records';
 import type { Request } from 'express';
 import type { Pool } from 'pg';
 import { ApiError } from '../http/api-error';
 import { inspectFile } from './inspection';
 import { getFileKeys, type MediaStore } from './media-store';
-import { recordUploadResult } from './queries';
+import { getStoredBytes, recordUploadResult } from './queries';
 import { runWithStagedFile } from './staging';
+
+const MEDIA_QUOTA_BYTES = MEDIA_QUOTA_GB * 1024 ** 3;
 
 function checkSize(kind: MediaKind, sizeBytes: number): void {
   const maxSizeBytes = getMaxSizeBytes(kind);
@@ -39,11 +46,29 @@ interface Upload {
   content: Buffer | AsyncIterable<Buffer>;
 }
 
-/** Resolves to the measured duration. */
+interface UploadDependencies {
+  pool: Pool;
+  mediaStore: MediaStore;
+}
+
+/** It takes no lock, so uploads that finish together can exceed the quota by their sizes. */
+async function checkQuota(
+  pool: Pool,
+  ownerId: string,
+  sizeBytes: number,
+): Promise<void> {
+  if ((await getStoredBytes(pool, ownerId)) + sizeBytes > MEDIA_QUOTA_BYTES) {
+    throw new ApiError(
+      'limitExceeded',
+      `An account can store at most ${MEDIA_QUOTA_BYTES} bytes of media.`,
+    );
+  }
+}
+
 function storeFiles(
-  mediaStore: MediaStore,
+  { pool, mediaStore }: UploadDependencies,
   { ownerId, item, content }: Upload,
-): Promise<number | null> {
+): Promise<Pick<MediaItem, 'durationS' | 'sizeBytes'>> {
   const { stagingDirectory } = mediaStore;
   const keys = getFileKeys(ownerId, item.id);
   return runWithStagedFile(stagingDirectory, content, async contentPath => {
@@ -51,30 +76,39 @@ function storeFiles(
       contentPath,
       item.kind,
     );
+    const { size: sizeBytes } = await stat(contentPath);
+    await checkQuota(pool, ownerId, sizeBytes);
     if (thumbnail) {
       await runWithStagedFile(stagingDirectory, thumbnail, thumbnailPath =>
         mediaStore.saveFile(keys.thumbnail, thumbnailPath, 'image/webp'),
       );
     }
     await mediaStore.saveFile(keys.content, contentPath, mimeType);
-    return durationS;
+    return { durationS, sizeBytes };
   });
 }
 
 /**
  * Validates and stores the content of an item, and returns the uploaded item.
- * For unacceptable content, it marks the item as failed and throws an `ApiError`.
+ * If it refuses the content, it records that in the item's status and throws an `ApiError`.
  */
 export async function saveUpload(
-  { pool, mediaStore }: { pool: Pool; mediaStore: MediaStore },
+  dependencies: UploadDependencies,
   upload: Upload,
 ): Promise<MediaItem> {
+  const { pool } = dependencies;
   const reference = { ownerId: upload.ownerId, mediaId: upload.item.id };
-  const durationS = await storeFiles(mediaStore, upload).catch(async error => {
-    if (error instanceof ApiError) {
-      await recordUploadResult(pool, reference, { status: 'failed' });
-    }
-    throw error;
+  const measurements = await storeFiles(dependencies, upload).catch(
+    async error => {
+      if (error instanceof ApiError) {
+        const status = error.code === 'limitExceeded' ? 'overQuota' : 'failed';
+        await recordUploadResult(pool, reference, { status });
+      }
+      throw error;
+    },
+  );
+  return recordUploadResult(pool, reference, {
+    status: 'uploaded',
+    ...measurements,
   });
-  return recordUploadResult(pool, reference, { status: 'uploaded', durationS });
 }

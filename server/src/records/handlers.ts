@@ -70,7 +70,7 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
     };
   }
 
-  /** Unlike other records, a media item has a field that the server sets, and an upload target. */
+  /** Unlike other records, a media item has fields that the server sets, and an upload target. */
   function createMediaPostHandler(): RequestHandler {
     return async (request, response) => {
       const scope = await runOwnerWrite(dependencies, request, context => {
@@ -79,7 +79,7 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
           request.body,
         );
         return insertRecords(context, 'mediaItem', [
-          { ...item, status: 'pending' },
+          { ...item, status: 'pending', sizeBytes: null },
         ]);
       });
       const { id } = parseInput(idFieldSchema, request.body);

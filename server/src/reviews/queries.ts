@@ -81,16 +81,26 @@ export async function getStarCounts(
   return rows[0]?.star_counts ?? Array(MAX_STARS).fill(0);
 }
 
-/** Returns the visible spots that have a visible review. */
+/** Lists the visible spots that have a visible review. Returns undefined if the list still has `knownChecksum`. */
 export async function listRatedSpots(
   database: Queryable,
-): Promise<{ spotId: string; starCounts: number[] }[]> {
-  const { rows } = await database.query(
-    `SELECT spot_id AS "spotId", star_counts AS "starCounts"
-    FROM spot_ratings JOIN spots ON spots.id = spot_id
-    WHERE NOT is_hidden AND 0 < ANY (star_counts) ORDER BY spot_id`,
+  knownChecksum: string | undefined,
+) {
+  const { rows } = await database.query<{
+    spots: { spotId: string; starCounts: number[] }[];
+    checksum: string;
+  }>(
+    `SELECT spots, md5(spots::text) AS checksum FROM (
+      SELECT coalesce(json_agg(rating), '[]') AS spots FROM (
+        SELECT spot_id AS "spotId", star_counts AS "starCounts"
+        FROM spot_ratings JOIN spots ON spots.id = spot_id
+        WHERE NOT is_hidden AND 0 < ANY (star_counts) ORDER BY spot_id
+      ) AS rating
+    ) AS list
+    WHERE md5(spots::text) IS DISTINCT FROM $1`,
+    [knownChecksum],
   );
-  return rows;
+  return rows[0];
 }
 
 /** Replaces the reporter's earlier report of the review. Returns false if there is no such review. */

@@ -7,18 +7,18 @@ import {
 import { Router } from 'express';
 import { z } from 'zod';
 import { ApiError, parseInput } from '../http/api-error';
-import { prepareJson, sendPreparedJson } from '../http/prepared-json';
+import { sendPreparedJson } from '../http/prepared-json';
 import {
   runOwnerWrite,
   type RecordsDependencies,
 } from '../records/write-transaction';
 import {
   getStarCounts,
-  listRatedSpots,
   listReviews,
   saveReport,
   type ReviewCursor,
 } from './queries';
+import { createRatingsCache } from './ratings-cache';
 
 const REVIEW_PAGE_SIZE = 20;
 
@@ -38,24 +38,20 @@ const reportPathSchema = z.object({ reviewId: z.uuid() });
 /** An author writes a review as a record: see `WRITE_HOOKS`. */
 export function createReviewsRouter(dependencies: RecordsDependencies): Router {
   const { pool, catalogCache } = dependencies;
+  const ratingsCache = createRatingsCache(pool);
   const router = Router();
 
   router.get('/v1/ratings', async (request, response) => {
-    const items = (await listRatedSpots(pool)).map(
-      ({ spotId, starCounts }) => ({ spotId, ...computeRating(starCounts) }),
-    );
-    sendPreparedJson(request, response, await prepareJson({ items }));
+    sendPreparedJson(request, response, await ratingsCache.getResponse());
   });
 
   router.get('/v1/spots/:spotId/reviews', async (request, response) => {
     const { id: spotId } = await catalogCache.getSpot(request.params.spotId);
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    const reviews = await listReviews(pool, {
-      spotId,
-      cursor,
-      limit: REVIEW_PAGE_SIZE + 1,
-    });
-    const starCounts = await getStarCounts(pool, spotId);
+    const [reviews, starCounts] = await Promise.all([
+      listReviews(pool, { spotId, cursor, limit: REVIEW_PAGE_SIZE + 1 }),
+      getStarCounts(pool, spotId),
+    ]);
     const items = reviews.slice(0, REVIEW_PAGE_SIZE);
     const lastItem = items.at(-1);
     const page: ReviewPage = {
@@ -77,13 +73,8 @@ export function createReviewsRouter(dependencies: RecordsDependencies): Router {
       async ({ database, ownerId, now }) => {
         const { reviewId } = parseInput(reportPathSchema, request.params);
         const { reason } = parseInput(reviewReportSchema, request.body ?? {});
-        if (
-          !(await saveReport(
-            database,
-            { reviewId, reporterId: ownerId, reason },
-            now,
-          ))
-        ) {
+        const report = { reviewId, reporterId: ownerId, reason };
+        if (!(await saveReport(database, report, now))) {
           throw new ApiError('notFound', `No review has id "${reviewId}".`);
         }
       },

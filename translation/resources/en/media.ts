@@ -28,6 +28,7 @@ export const media = {
     uploaded: 'Uploaded',
     failed: 'Upload failed',
     rejected: 'File not accepted',
+    overQuota: 'Storage full',
   },
   notices: {
     pending: 'Saved on this phone. Uploads as soon as you’re connected.',
@@ -36,6 +37,8 @@ export const media = {
     failed: 'An upload didn’t finish. The file is safe on this phone.',
     rejected:
       'Sumbi couldn’t read a file. Try again, or edit the dive to remove it.',
+    overQuota:
+      'Your account’s {{quotaGb}} GB of storage is full, so a file is only on this phone. Remove some photos or videos, then try again.',
   },
   errors: {
     cameraDenied:

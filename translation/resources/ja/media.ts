@@ -29,6 +29,7 @@ export const media: Translation<typeof english> = {
     uploaded: 'アップロード済み',
     failed: 'アップロード失敗',
     rejected: 'アップロードできないファイル',
+    overQuota: '保存容量不足',
   },
   notices: {
     pending: 'この端末に保存しました。接続でき次第アップロードします。',
@@ -40,6 +41,8 @@ export const media: Translation<typeof english> = {
       'アップロードが完了しませんでした。ファイルはこの端末に残っています。',
     rejected:
       '読み込めないファイルがあります。再試行するか、ログを編集して削除してください。',
+    overQuota:
+      'アカウントの保存容量（{{quotaGb}} GB）がいっぱいのため、ファイルはこの端末にのみ保存されています。写真や動画を一部削除してから再試行してください。',
   },
   errors: {
     cameraDenied:

@@ -29,6 +29,7 @@ export const media: Translation<typeof english> = {
     uploaded: '업로드 완료',
     failed: '업로드 실패',
     rejected: '업로드할 수 없는 파일',
+    overQuota: '저장 공간 부족',
   },
   notices: {
     pending: '이 휴대폰에 저장했습니다. 연결되는 대로 업로드합니다.',
@@ -37,6 +38,8 @@ export const media: Translation<typeof english> = {
     failed: '업로드를 마치지 못했습니다. 파일은 이 휴대폰에 남아 있습니다.',
     rejected:
       '읽을 수 없는 파일이 있습니다. 다시 시도하거나 로그를 수정해 삭제해 주세요.',
+    overQuota:
+      '계정 저장 공간({{quotaGb}}GB)이 가득 차서 파일이 이 휴대폰에만 있습니다. 사진이나 동영상을 일부 삭제한 뒤 다시 시도해 주세요.',
   },
   errors: {
     cameraDenied:

@@ -29,6 +29,7 @@ export const media: Translation<typeof english> = {
     uploaded: '已上传',
     failed: '上传失败',
     rejected: '文件无法上传',
+    overQuota: '存储空间已满',
   },
   notices: {
     pending: '已保存在这部手机上，联网后会自动上传。',
@@ -36,6 +37,8 @@ export const media: Translation<typeof english> = {
     onOtherPhone: '请在另一部手机上打开 Sumbi 以完成上传。',
     failed: '上传未完成，文件仍保存在这部手机上。',
     rejected: '有文件无法读取。请重试，或编辑日志将其移除。',
+    overQuota:
+      '账号的 {{quotaGb}} GB 存储空间已满，文件仅保存在这部手机上。请删除部分照片或视频后重试。',
   },
   errors: {
     cameraDenied: '为日志拍摄照片和视频需要相机权限。',
