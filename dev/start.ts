@@ -19,15 +19,22 @@ runCommand(async () => {
   const pool = await openDevDatabase(
     config.DATABASE_URL ?? DEFAULT_DATABASE_URL,
   );
+  const host = process.env.DEV_HOST || '127.0.0.1';
+  const metro = fork(REACT_NATIVE_CLI, [
+    'start',
+    '--no-interactive',
+    '--host',
+    host,
+  ]);
+  process.on('exit', () => metro.kill());
   const api = await startDevServer({
     pool,
-    host: process.env.DEV_HOST || '127.0.0.1',
+    host,
     port: config.PORT ?? 3000,
     config,
     onMail: printMail,
   });
   const preview = await servePreviewSource(api.url);
-  const metro = fork(REACT_NATIVE_CLI, ['start', '--no-interactive']);
 
   console.log(`
 Sumbi is running.
@@ -40,6 +47,5 @@ Test logins (the sign-in code prints here):
 `);
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  metro.kill();
   process.exit();
 });
