@@ -10,6 +10,19 @@ CREATE TABLE accounts (
   created_at timestamptz NOT NULL
 );
 
+-- Lets a phone without a valid token distinguish a deleted account from one that a restored backup lacks.
+CREATE TABLE deleted_accounts (id_hash bytea PRIMARY KEY);
+
+CREATE FUNCTION record_account_deletion() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO deleted_accounts VALUES (sha256(uuid_send(OLD.id))) ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER record_account_deletion AFTER DELETE ON accounts
+  FOR EACH ROW EXECUTE FUNCTION record_account_deletion();
+
 -- Only the newest code of an address is valid.
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
@@ -39,4 +52,5 @@ CREATE TABLE rate_limits (
 
 -- Down Migration
 
-DROP TABLE rate_limits, sessions, sign_in_codes, accounts;
+DROP TABLE rate_limits, sessions, sign_in_codes, deleted_accounts, accounts;
+DROP FUNCTION record_account_deletion;

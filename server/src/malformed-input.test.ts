@@ -70,6 +70,7 @@ const SAMPLE_REQUESTS = {
   'POST /v1/auth/codes': { body: { email, language: 'en' } },
   'POST /v1/auth/sessions': { body: { email, code: '123456' } },
   'DELETE /v1/auth/sessions/current': {},
+  'GET /v1/accounts/:accountId/status': { id: randomUUID() },
   'GET /v1/changes': {},
   'GET /v1/profile': {},
   'PATCH /v1/profile': { body: profile },

@@ -46,3 +46,15 @@ export async function deleteAccount(
   );
   await database.query('DELETE FROM accounts WHERE id = $1', [accountId]);
 }
+
+/** Returns false for an existing account and for an unknown id alike. */
+export async function isAccountDeleted(
+  database: Queryable,
+  accountId: string,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'SELECT FROM deleted_accounts WHERE id_hash = sha256(uuid_send($1))',
+    [accountId],
+  );
+  return rowCount === 1;
+}

@@ -232,6 +232,15 @@ describe('account deletion', () => {
     expect(rows).toEqual([{ media_id: photo.id }]);
   });
 
+  it('changes the status that a phone without a token reads', async () => {
+    const { id, api } = await createUser(server);
+    const getStatus = () =>
+      request(server.url).get(`/v1/accounts/${id}/status`);
+    await getStatus().expect(200, { isDeleted: false });
+    await api.delete('/v1/profile');
+    await getStatus().expect(200, { isDeleted: true });
+  });
+
   it('lets the email start a new account', async () => {
     const { id, email, api } = await createUser(server);
     await api.delete('/v1/profile');

@@ -6,13 +6,18 @@ import {
 import { Router } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 import type { Clock } from '../clock';
 import { runTransaction } from '../database';
 import { ApiError, parseInput } from '../http/api-error';
 import type { Mail, Mailer } from '../mail/mailer';
 import { getNetworkKey } from '../rate-limits/network-key';
 import { createRateLimiter } from '../rate-limits/rate-limiter';
-import { deleteAccount, findOrCreateAccount } from './queries';
+import {
+  deleteAccount,
+  findOrCreateAccount,
+  isAccountDeleted,
+} from './queries';
 import {
   authenticateRequest,
   createSession,
@@ -28,6 +33,8 @@ import {
 import { createSignInMail } from './sign-in-mail';
 
 const HOUR_S = 3600;
+
+const accountPathSchema = z.object({ accountId: z.uuid() });
 
 /** The limits per IP address leave room for a dive boat that shares one connection. */
 function createSignInLimiters(pool: Pool) {
@@ -126,6 +133,11 @@ export function createAccountsRouter(dependencies: {
     const accountId = await authenticateRequest(dependencies, request);
     await runTransaction(pool, client => deleteAccount(client, accountId));
     response.status(204).end();
+  });
+
+  router.get('/v1/accounts/:accountId/status', async (request, response) => {
+    const { accountId } = parseInput(accountPathSchema, request.params);
+    response.json({ isDeleted: await isAccountDeleted(pool, accountId) });
   });
 
   return router;

@@ -138,6 +138,15 @@ describe('patching a record', () => {
     expect(body.error.fields).toEqual({ avgDepthM: 'exceedsMaxDepth' });
   });
 
+  it('increases updatedAt even if the edit is older than the stored one', async () => {
+    const path = `/v1/dive-logs/${log.id}`;
+    await api.patch(path).send({ updatedAt: '2099-01-01T00:00:00.000Z' });
+    const { body } = await api
+      .patch(path)
+      .send({ updatedAt: '2026-03-01T00:00:00.000Z' });
+    expect(body.updatedAt).toBe('2099-01-01T00:00:00.001Z');
+  });
+
   it('cannot change the id', async () => {
     const { body } = await api.patch('/v1/profile').send({ id: randomUUID() });
     expect(body.id).toBe(user.id);

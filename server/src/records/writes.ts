@@ -73,11 +73,21 @@ export async function patchRecord(
   id: string,
   changes: Record<string, unknown>,
 ): Promise<void> {
-  const record = parseInput(createInputSchema(context, type), {
-    ...(await getRecord(context, type, id)),
+  const schema = createInputSchema(context, type);
+  const storedRecord = await getRecord(context, type, id);
+  let record = parseInput(schema, {
+    ...storedRecord,
     updatedAt: context.now.toISOString(),
     ...omit(changes, ['id', 'createdAt']),
   });
+  // `updatedAt` must increase even for a late edit: it orders the versions after a backup is restored.
+  if ('updatedAt' in record && 'updatedAt' in storedRecord) {
+    const earliestTimeMs = Date.parse(storedRecord.updatedAt) + 1;
+    if (Date.parse(record.updatedAt) < earliestTimeMs) {
+      const updatedAt = new Date(earliestTimeMs).toISOString();
+      record = parseInput(schema, { ...record, updatedAt });
+    }
+  }
   await replaceRecords(context, type, [record]);
 }
 
