@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { createI18n } from '.';
 import { createFormatter } from './formatter';
 
@@ -15,6 +15,10 @@ function createTestFormatter({
     t: createI18n(language).t,
   });
 }
+
+afterEach(() => {
+  vi.restoreAllMocks();
+});
 
 test('a measure is converted and labelled in one step', () => {
   expect(
@@ -68,6 +72,39 @@ test("the order of day and month follows the device's region", () => {
       'monthDay',
     ),
   ).toBe('1 Mar');
+});
+
+test.each(['', 'EEA', '419', 'UN'])(
+  'a device with the region %j formats dates',
+  countryCode => {
+    const formatter = createTestFormatter({ language: 'ko', countryCode });
+    expect(formatter.formatWallClock('2026-03-01', 'monthDay')).toBe('3월 1일');
+  },
+);
+
+// Node resolves these locales correctly with any arguments, so the next two tests check what Hermes would receive.
+function captureDateFormatArguments(formatterOptions) {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = vi
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(function (...parameters) {
+      return new DateTimeFormat(...parameters);
+    });
+  createTestFormatter(formatterOptions).formatWallClock('2026-03-01', 'date');
+  const [localeTag, options] = constructorSpy.mock.lastCall;
+  return { localeTag, ...options };
+}
+
+test('an uncommon language and region pair falls back to its language', () => {
+  expect(
+    captureDateFormatArguments({ language: 'ko', countryCode: 'US' }),
+  ).toMatchObject({ localeTag: 'ko-US', localeMatcher: 'lookup' });
+});
+
+test('a region with a non-Gregorian calendar is omitted from the locale', () => {
+  expect(captureDateFormatArguments({ countryCode: 'TH' }).localeTag).toBe(
+    'en',
+  );
 });
 
 test('southern and western coordinates have no minus sign', () => {

@@ -55,8 +55,25 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** From this distance on, a decimal is noise. */
+/** Distances of at least this value have no decimal. */
 const INTEGER_DISTANCE_KM = 10;
+
+/** Xiaomi devices report a system property that need not be a valid region subtag. */
+const REGION_SUBTAG = /^([a-z]{2}|\d{3})$/i;
+
+/** iOS would use the region's calendar, such as 2570 BE for 2027 in Thailand. */
+const NON_GREGORIAN_COUNTRY_CODES = ['AF', 'IR', 'SA', 'TH'];
+
+function getDateLocaleTag(language: Language, countryCode: string): string {
+  // Without the script, a device in Taiwan or Hong Kong would select Traditional characters.
+  if (language === 'zh') {
+    return 'zh-Hans';
+  }
+  const isRegionSupported =
+    REGION_SUBTAG.test(countryCode) &&
+    !NON_GREGORIAN_COUNTRY_CODES.includes(countryCode);
+  return isRegionSupported ? `${language}-${countryCode}` : language;
+}
 
 interface FormatterOptions {
   language: Language;
@@ -72,9 +89,7 @@ export function createFormatter({
   locale,
   t,
 }: FormatterOptions) {
-  // Without the script, a device in Taiwan or Hong Kong would select Traditional characters.
-  const localeTag =
-    language === 'zh' ? 'zh-Hans' : `${language}-${locale.countryCode}`;
+  const localeTag = getDateLocaleTag(language, locale.countryCode);
   const numberFormat = new Intl.NumberFormat(language, {
     maximumFractionDigits: 2,
   });
@@ -84,6 +99,8 @@ export function createFormatter({
     ({ style, timeZone }: { style: DateStyle; timeZone?: string }) =>
       new Intl.DateTimeFormat(localeTag, {
         ...DATE_STYLES[style],
+        // On Android, the default matcher replaces a tag that ICU lacks, such as ko-US, with the device's locale.
+        localeMatcher: 'lookup',
         hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
         timeZone,
       }),
