@@ -4,8 +4,8 @@ import * as Sentry from '@sentry/react-native';
 import { Linking } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { createDeviceServices } from './device-services';
+import { deleteExportedFiles } from './documents';
 
-jest.mock('./documents', () => ({}));
 jest.mock('@react-native-clipboard/clipboard', () => ({
   setString: jest.fn(),
 }));
@@ -16,6 +16,9 @@ jest.mock('react-native-device-info', () => ({
 }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 // These adapters have tests of their own.
+jest.mock('./documents', () => ({
+  deleteExportedFiles: jest.fn(async () => {}),
+}));
 jest.mock('./key-value-storage', () => ({ openKeyValueStorage: jest.fn() }));
 jest.mock('./locale', () => ({ getDeviceLocale: jest.fn() }));
 jest.mock('./location', () => ({ createLocationService: jest.fn() }));
@@ -30,6 +33,10 @@ test('requests go to the configured API', async () => {
   expect(httpClient.getUri({ url: '/v1/spots' })).toBe(
     'https://api.example.com/v1/spots',
   );
+});
+
+test('a launch deletes the exported logbook files', () => {
+  expect(deleteExportedFiles).toHaveBeenCalled();
 });
 
 test('the app version includes the build number', async () => {

@@ -6,7 +6,7 @@ import { getBuildNumber, getVersion } from 'react-native-device-info';
 import HapticFeedback from 'react-native-haptic-feedback';
 import type { DeviceServices } from '../services/device-services';
 import { reportError } from './crash-reporter';
-import { documentService } from './documents';
+import { deleteExportedFiles, documentService } from './documents';
 import { subscribeToForeground } from './foreground';
 import { openKeyValueStorage } from './key-value-storage';
 import { getDeviceLocale } from './locale';
@@ -18,6 +18,7 @@ import { createTokenStorage } from './token-storage';
 export async function createDeviceServices(
   apiUrl: string,
 ): Promise<DeviceServices> {
+  deleteExportedFiles().catch(reportError);
   const keyValueStorage = await openKeyValueStorage();
   return {
     httpClient: axios.create({ baseURL: apiUrl }),

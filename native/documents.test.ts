@@ -15,6 +15,8 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { CacheDir: '/cache' },
     appendFile: jest.fn(),
+    exists: jest.fn(),
+    mkdir: jest.fn(),
     readStream: jest.fn(),
     stat: jest.fn(),
     unlink: jest.fn(),
@@ -101,8 +103,14 @@ test('the copy is deleted even if reading fails', async () => {
   expect(fs.unlink).toHaveBeenCalledWith('/app cache/copy-1');
 });
 
-test('a shared file replaces the previous one', async () => {
-  let fileText = 'previous export';
+test('sharing deletes the previous export', async () => {
+  fs.exists.mockResolvedValueOnce(true);
+  await shareTable();
+  expect(fs.unlink).toHaveBeenCalledWith('/cache/exports');
+});
+
+test('a shared file holds every chunk in order', async () => {
+  let fileText;
   fs.writeFile.mockImplementation(async (_path, text) => (fileText = text));
   fs.appendFile.mockImplementation(async (_path, text) => (fileText += text));
   await shareTable();
@@ -112,7 +120,7 @@ test('a shared file replaces the previous one', async () => {
 test('the share sheet gets a file URL and accepts cancelling', async () => {
   await shareTable();
   expect(Share.open).toHaveBeenCalledWith({
-    url: 'file:///cache/dives.csv',
+    url: 'file:///cache/exports/dives.csv',
     type: 'text/csv',
     failOnCancel: false,
   });

@@ -16,6 +16,7 @@ import type {
 
 const COPY_FILE_NAME = 'import';
 const CHUNK_INTERVAL_MS = 1;
+const EXPORT_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/exports`;
 
 /** Returns the path of a copy in a new directory. The picked URI can be in a cloud drive, which blob-util cannot read. */
 async function copyToCache(uri: string): Promise<string> {
@@ -91,9 +92,17 @@ async function pickDocument(): Promise<PickedDocument | null> {
   }
 }
 
-/** The file stays in the cache directory, because an Android app reads it after the share sheet has closed. */
+export async function deleteExportedFiles(): Promise<void> {
+  if (await BlobUtil.fs.exists(EXPORT_DIRECTORY)) {
+    await BlobUtil.fs.unlink(EXPORT_DIRECTORY);
+  }
+}
+
+/** The file stays until the next export or launch, because an Android app reads it after the share sheet has closed. */
 async function shareDocument({ name, mimeType, chunks }: TextDocument) {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  const path = `${EXPORT_DIRECTORY}/${name}`;
+  await deleteExportedFiles();
+  await BlobUtil.fs.mkdir(EXPORT_DIRECTORY);
   await BlobUtil.fs.writeFile(path, '', 'utf8');
   for (const chunk of chunks) {
     await BlobUtil.fs.appendFile(path, chunk, 'utf8');
