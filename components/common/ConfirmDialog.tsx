@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { createThemedStyles } from '../../stylesheets/theme';
 import { Button } from './Button';
@@ -27,6 +29,14 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // The keyboard would cover the dialog's buttons.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
   if (!isOpen) {
     return null;
   }

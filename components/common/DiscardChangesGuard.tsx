@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useStores } from './app-context';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -27,7 +26,6 @@ export function DiscardChangesGuard({
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (stores.account.getState().account) {
-      Keyboard.dismiss();
       setBlockedAction(data.action);
     } else {
       // The account was deleted on another phone, so nothing can be saved.

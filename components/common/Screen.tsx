@@ -1,20 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  useContext,
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
 import { HEADER_HEIGHT } from './HeaderBar';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from './KeyboardAwareScrollView';
 
 interface ScreenLayoutProps {
   /** The screen's main action, fixed above the home indicator or the keyboard. */
@@ -29,21 +22,24 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={HEADER_HEIGHT + insets.top}
+      // The keyboard covers the bottom inset, which would otherwise be a gap above it.
+      keyboardVerticalOffset={HEADER_HEIGHT + insets.top - bottomInset}
       style={styles.screen}
     >
       <View style={styles.body}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
-      {!isAboveTabBar && <View style={{ height: insets.bottom }} />}
+      <View style={{ height: bottomInset }} />
     </KeyboardAvoidingView>
   );
 }
 
-interface ScrollScreenProps extends ScreenLayoutProps, ScrollViewProps {
-  ref?: Ref<ScrollView>;
+interface ScrollScreenProps
+  extends ScreenLayoutProps,
+    KeyboardAwareScrollViewProps {
   /** False for rows that run from edge to edge. */
   hasMargin?: boolean;
 }
@@ -57,8 +53,7 @@ export function ScrollScreen({
   const styles = useStyles();
   return (
     <Screen footer={footer}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <KeyboardAwareScrollView
         {...props}
         contentContainerStyle={[
           styles.content,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../stylesheets/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useDefaultValue } from './use-default-value';
 
 interface SearchFieldProps {
   /** The input is uncontrolled, because `value` breaks CJK composition on iOS. Only '' is written back to it. */
@@ -28,7 +29,7 @@ export function SearchField({
   const { colors } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [initialQuery] = useState(query);
+  const defaultValue = useDefaultValue(query);
 
   useEffect(() => {
     if (query === '') {
@@ -45,7 +46,7 @@ export function SearchField({
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.secondaryText}
-        defaultValue={initialQuery}
+        defaultValue={defaultValue}
         onChangeText={onChangeQuery}
         autoCapitalize="none"
         autoCorrect={false}

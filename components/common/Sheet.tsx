@@ -53,6 +53,8 @@ export function Sheet({
       gestureEnabled
       onClose={() => onClose()}
       defaultOverlayOpacity={0.5}
+      // The backdrop has no label. Screen readers use the close button.
+      backdropProps={{ accessible: false, 'aria-hidden': true }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
     >

@@ -14,7 +14,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** A pulsing block in the shape of content that is loading. Reanimated stills it under reduced motion. */
+/** A pulsing block in the shape of content that is loading. Reanimated skips the animation under reduced motion. */
 export function Skeleton({
   width = '100%',
   height,

@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: keyof typeof FONT_WEIGHTS;
   align?: TextStyle['textAlign'];
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -27,6 +28,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={1.6}
       lineBreakStrategyIOS="hangul-word"
+      // Unlike View, React Native's Text does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
       {...props}
       style={[
         TYPOGRAPHY[variant],

@@ -15,6 +15,8 @@ import {
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useDefaultValue } from './use-default-value';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 interface FieldProps {
   label: string;
@@ -34,6 +36,7 @@ export function Field({
 }: PropsWithChildren<FieldProps>) {
   const styles = useStyles();
   const note = error ?? hint;
+  useIosAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" color="accent">
@@ -45,6 +48,7 @@ export function Field({
           variant="caption"
           color={error ? 'error' : 'secondaryText'}
           role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
         >
           {note}
         </Text>
@@ -72,13 +76,15 @@ export function TextField({
   suffix,
   style,
   defaultValue,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [initialText] = useState(defaultValue);
+  const [text, setText] = useState(defaultValue);
+  const nativeDefaultValue = useDefaultValue(text);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} style={style}>
@@ -94,7 +100,11 @@ export function TextField({
           accessibilityHint={error ?? suffix}
           placeholderTextColor={colors.secondaryText}
           maxFontSizeMultiplier={1.6}
-          defaultValue={initialText}
+          defaultValue={nativeDefaultValue}
+          onChangeText={newText => {
+            setText(newText);
+            onChangeText?.(newText);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RequestError } from '../../services/api-client';
 import { useDeviceServices } from './app-context';
 
-/** Returns a function that words a caught error for the user, and reports it unless it is a failed request. */
+/** Returns a function that converts a caught error to a translated message, and reports it unless it is a failed request. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   const { reportError } = useDeviceServices();
