@@ -81,6 +81,8 @@ export function RootNavigator({
           return {
             title: titleKey && t(titleKey),
             header: props => <StackHeader {...props} />,
+            // iOS 26 otherwise treats any swipe to the right as Back, also on a pager, chart or gallery.
+            fullScreenGestureEnabled: false,
           };
         }}
       >
