@@ -1,6 +1,5 @@
-import type { SiteType, Species, Spot } from '@sumbi/models/catalog';
+import type { Species, Spot } from '@sumbi/models/catalog';
 import {
-  createSpotSearchIndex,
   EMPTY_FILTERS,
   filterListings,
   listAvailableSorts,
@@ -12,13 +11,11 @@ import {
   type SpotSort,
 } from '@sumbi/models/explore';
 import type { MySpot } from '@sumbi/models/records';
-import { isEqual, memoize } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { COUNTRY_NAMES } from '../../services/country-names';
 import { useAppStore, useFormatter } from '../common';
 import { useMySpotSearch } from '../my-spots';
-import { useSpotListings } from '../spots';
+import { useSpotListings, useSpotSearchIndex } from '../spots';
 
 export interface ExploreResults {
   /** The query and filters that produced `listings`. They can lag the controls by a frame. */
@@ -34,10 +31,8 @@ export interface ExploreResults {
 
 /** Each step is memoized separately, so that a keystroke repeats only the search. */
 export function useExploreResults(): ExploreResults {
-  const { t } = useTranslation();
   const { language, units } = useFormatter();
   const spots = useAppStore('catalog', state => state.spots);
-  const species = useAppStore('catalog', state => state.species);
   const query = useDeferredValue(
     useAppStore('explore', state => state.query.trim()),
   );
@@ -63,16 +58,7 @@ export function useExploreResults(): ExploreResults {
     () => filterListings(sortedListings, filters, units),
     [sortedListings, filters, units],
   );
-  const searchIndex = useMemo(
-    () =>
-      createSpotSearchIndex(spots, species, {
-        countryNames: COUNTRY_NAMES,
-        getSiteTypeName: memoize((siteType: SiteType) =>
-          t(`catalog.siteTypes.${siteType}`),
-        ),
-      }),
-    [spots, species, t],
-  );
+  const searchIndex = useSpotSearchIndex();
   const mySpots = useMySpotSearch(query);
 
   return useMemo(() => {

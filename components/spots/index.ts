@@ -9,3 +9,4 @@ export * from './SpotRowLayout';
 export * from './use-locate';
 export * from './use-open-spot';
 export * from './use-spot-listings';
+export * from './use-spot-search-index';

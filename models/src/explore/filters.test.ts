@@ -20,7 +20,7 @@ function filterSpots(fieldsById, filters) {
   );
 }
 
-function createWater(waterTempC) {
+function createWaterTempFields(waterTempC) {
   return { conditions: createView({ waterTempC }) };
 }
 
@@ -71,8 +71,8 @@ test('the depth range includes both bounds', () => {
 
 test('the temperature range omits spots without a temperature but keeps 0 °C', () => {
   const spots = {
-    ice: createWater(0),
-    lake: createWater(null),
+    ice: createWaterTempFields(0),
+    lake: createWaterTempFields(null),
     unknown: { conditions: null },
   };
 
@@ -82,7 +82,10 @@ test('the temperature range omits spots without a temperature but keeps 0 °C', 
 });
 
 test('the temperature range tests the whole degrees that a row shows', () => {
-  const spots = { reads25: createWater(25.4), reads26: createWater(25.5) };
+  const spots = {
+    reads25: createWaterTempFields(25.4),
+    reads26: createWaterTempFields(25.5),
+  };
 
   expect(
     filterSpots(spots, { waterTempRangeC: { min: 26, max: null } }),

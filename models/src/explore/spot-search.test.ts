@@ -15,13 +15,14 @@ const SPECIES = [
   {
     id: 'titan',
     names: { en: 'Titan triggerfish' },
-    aliases: ['Indonesia trigger'],
+    aliases: ['Indonesia trigger', 'Red Sea trigger'],
     scientificName: 'Balistoides viridescens',
   },
 ];
 const COUNTRY_NAMES = {
   ID: { en: 'Indonesia' },
-  PW: { en: 'Palau', ja: 'パラオ' },
+  PW: { en: 'Palau', ja: 'パラオ', ko: '팔라우' },
+  TH: { en: 'Thailand', ja: 'タイ' },
 };
 const LISTINGS = [
   createListing('channel', {
@@ -41,13 +42,27 @@ const LISTINGS = [
   }),
 ];
 const SPOTS = LISTINGS.map(listing => listing.spot);
-const index = createSpotSearchIndex(SPOTS, SPECIES, {
+const LABELS = {
   countryNames: COUNTRY_NAMES,
   getSiteTypeName: siteType => siteType,
-});
+};
+const index = createSpotSearchIndex(SPOTS, SPECIES, LABELS);
 
 function searchIds(query, sort = 'relevance') {
   return listSpotIds(selectMatches(LISTINGS, matchSpots(index, query), sort));
+}
+
+/** Searches a catalogue with one spot for each entry of `fieldsById`. */
+function searchCatalog(fieldsById, query) {
+  const listings = Object.entries(fieldsById).map(([id, fields]) =>
+    createListing(id, fields),
+  );
+  const spots = listings.map(listing => listing.spot);
+  const matches = matchSpots(
+    createSpotSearchIndex(spots, SPECIES, LABELS),
+    query,
+  );
+  return listSpotIds(selectMatches(listings, matches, 'relevance'));
 }
 
 test.each(['jeju', '제주', '문서', 'ㅁㅅ', 'moon island', 'jeju 문섬'])(
@@ -111,4 +126,107 @@ test.each(['manta ray palau', 'palau manta ray'])(
 
 test('the words of a query do not match different species', () => {
   expect(searchIds('titan ray')).toEqual([]);
+});
+
+test('a species in a country is found also where a spot is named after it', () => {
+  const fields = { countryCode: 'PW', speciesIds: ['manta'] };
+
+  expect(
+    searchCatalog({ 'manta-point': fields, channel: fields }, 'palau manta'),
+  ).toEqual(['manta-point', 'channel']);
+});
+
+test("a spot's name is not read as a species and a location", () => {
+  const fields = { speciesIds: ['manta'] };
+
+  expect(
+    searchCatalog(
+      { 'manta-point': fields, 'shark-point': fields },
+      'manta point',
+    ),
+  ).toEqual(['manta-point']);
+});
+
+test('an alias that several spots share does not match species', () => {
+  const catalog = {
+    dahab: { aliases: ['Red Sea'] },
+    eilat: { aliases: ['Red Sea'] },
+    mafia: { speciesIds: ['titan'] },
+  };
+
+  expect(searchCatalog(catalog, 'red sea')).toEqual(['dahab', 'eilat']);
+});
+
+test('the Japanese name of a country does not match longer words', () => {
+  const catalog = {
+    'sail-rock': { countryCode: 'TH' },
+    'tiger-beach': { name: { ja: 'タイガービーチ' } },
+  };
+
+  expect(searchCatalog(catalog, 'タイ')).toEqual(['sail-rock']);
+});
+
+test("a region's own spots precede those that contain its name by chance", () => {
+  const catalog = {
+    bermuda: { regionName: { ko: '서부 산호초' } },
+    busan: { regionName: { ko: '부산' } },
+  };
+
+  expect(searchCatalog(catalog, '부산')).toEqual(['busan', 'bermuda']);
+});
+
+test.each([
+  'okinawa snorkel',
+  'snorkeling in okinawa',
+  '沖縄　シュノーケル',
+  '沖縄シュノーケリング',
+  '沖縄でシュノーケリング',
+  '冲绳浮潜',
+  'okinawa beginners',
+  'okinawa shore dive',
+])('"%s" finds only the spots that offer it', query => {
+  const regionName = { en: 'Okinawa', ja: '沖縄', zh: '冲绳' };
+  const catalog = {
+    'gorilla-chop': {
+      regionName,
+      activities: ['snorkel'],
+      difficulty: 'beginner',
+      entryTypes: ['shore'],
+    },
+    emmons: { regionName },
+  };
+
+  expect(searchCatalog(catalog, query)).toEqual(['gorilla-chop']);
+});
+
+test.each(['wrecks', 'shipwreck', '난파선', '沈船', '沉船'])(
+  '"%s" finds a wreck in any interface language',
+  query => {
+    expect(
+      searchCatalog({ emmons: { siteTypes: ['wreck'] }, sunabe: {} }, query),
+    ).toEqual(['emmons']);
+  },
+);
+
+test.each([
+  'jeju scuba diving',
+  'dive sites in jeju',
+  '제주 다이빙 포인트',
+  '제주다이빙',
+  'jejuのダイビング',
+  'jeju潜水',
+])('"%s" ignores the words that describe every spot', query => {
+  expect(searchIds(query)).toEqual(['munseom']);
+});
+
+test('a query with only such words matches every spot', () => {
+  expect(searchIds('diving')).toEqual(listSpotIds(LISTINGS));
+});
+
+test('the plural of a species finds it', () => {
+  expect(searchIds('mantas')).toEqual(['manta-point', 'channel']);
+});
+
+test('a country and a species need no space between them', () => {
+  expect(searchIds('팔라우만타')).toEqual(['channel']);
 });

@@ -1,44 +1,23 @@
-import { range, uniqBy } from 'es-toolkit';
-import type { SiteType, Species, Spot } from '../catalog';
-import type { LocalizedText } from '../language';
+import { range } from 'es-toolkit';
+import type { Species, Spot } from '../catalog';
 import {
-  createSearchIndex,
+  normalizePhrase,
   normalizeText,
   rankMatches,
   searchItems,
   sortByRank,
-  type SearchIndex,
 } from '../search';
 import type { SpotListing } from './listing';
+import { removeStopWords } from './search-terms';
 import type { SpotSort } from './sort';
+import type { SpotSearchIndex } from './spot-search-index';
 
-/** Follows the text ranks: name (0), alias, region or country (1), and inside a word (2). */
+/** Follows the text ranks: name (0), other text (1), and inside a word (2). */
 const SPECIES_RANK = 3;
-/** Bounds the number of searches that a pasted paragraph causes. */
+
+// These limits bound the work that a pasted paragraph causes.
 const MAX_COMBINED_WORD_COUNT = 6;
-
-/** Everyday names that differ from the displayed ones. */
-const COUNTRY_ALIASES: Record<string, string[]> = {
-  AE: ['UAE'],
-  GB: ['UK', 'Britain'],
-  KR: ['Korea', '대한민국'],
-  US: ['USA'],
-};
-
-/** The display names of the codes in a spot. */
-interface SearchLabels {
-  countryNames: Record<string, LocalizedText>;
-  getSiteTypeName(siteType: SiteType): string;
-}
-
-export interface SpotSearchIndex {
-  spotIndex: SearchIndex<Spot>;
-  speciesIndex: SearchIndex<Species>;
-  species: readonly Species[];
-  /** The normalized names of the regions and countries. */
-  locationNames: ReadonlySet<string>;
-  spotsBySpeciesId: ReadonlyMap<string, Spot[]>;
-}
+const MAX_LOCATION_PREFIX_LENGTH = 8;
 
 export interface SpotMatches {
   ranksBySpot: Map<Spot, number>;
@@ -46,44 +25,45 @@ export interface SpotMatches {
   speciesBySpot: Map<Spot, Species>;
 }
 
-export function createSpotSearchIndex(
-  spots: readonly Spot[],
-  species: readonly Species[],
-  { countryNames, getSiteTypeName }: SearchLabels,
-): SpotSearchIndex {
-  const spotsBySpeciesId = new Map(species.map(({ id }) => [id, [] as Spot[]]));
-  for (const spot of spots) {
-    spot.speciesIds.forEach(id => spotsBySpeciesId.get(id)?.push(spot));
-  }
-  const listLocationNames = ({ regionName, countryCode }: Spot) => [
-    ...Object.values(regionName),
-    ...Object.values<string>(countryNames[countryCode] ?? {}),
-    ...(COUNTRY_ALIASES[countryCode] ?? []),
-  ];
-  const regionSpots = uniqBy(spots, spot => spot.regionId);
-  return {
-    species,
-    locationNames: new Set(
-      regionSpots.flatMap(listLocationNames).map(normalizeText),
-    ),
-    spotsBySpeciesId,
-    spotIndex: createSearchIndex(spots, spot => [
-      Object.values(spot.name),
-      [
-        ...spot.aliases,
-        ...listLocationNames(spot),
-        ...spot.siteTypes.map(getSiteTypeName),
-      ],
-    ]),
-    speciesIndex: createSearchIndex(species, ({ names, aliases }) => [
-      Object.values(names),
-      aliases,
-    ]),
-  };
+/** Returns the words of `query` without stop words and with known plurals in the singular. */
+function listQueryWords(index: SpotSearchIndex, query: string): string[] {
+  return removeStopWords(query)
+    .trim()
+    .split(/\s+/)
+    .map(word => {
+      const singular = word.toLowerCase().replace(/s$/, '');
+      return index.singularWords.has(singular) ? singular : word;
+    });
 }
 
-/** A scientific name needs its whole genus, because its first syllables match too many other words. */
+/** Splits 冲绳浮潜 into 冲绳 and 浮潜. Returns null for a Latin word, or if no location name starts like `word`. */
+function splitLocationPrefix(
+  index: SpotSearchIndex,
+  word: string,
+): string[] | null {
+  if (/^[a-z]/i.test(word)) {
+    return null;
+  }
+  const locationNames = [...index.spotsByLocationName.keys()];
+  const maxLength = Math.min(word.length - 1, MAX_LOCATION_PREFIX_LENGTH);
+  const prefixLength = range(maxLength, 1, -1).find(length => {
+    const prefix = normalizePhrase(word.slice(0, length));
+    return locationNames.some(name => name.startsWith(prefix));
+  });
+  if (prefixLength === undefined) {
+    return null;
+  }
+  // の and で are the Japanese particles that can follow a location.
+  const remainder = word.slice(prefixLength).replace(/^[ので]/, '');
+  return [word.slice(0, prefixLength), remainder];
+}
+
 function findSpecies(index: SpotSearchIndex, query: string): Species[] {
+  // A single letter occurs in most species names. A single Chinese character is a word.
+  if (/^[a-zㄱ-ㅎ]?$/i.test(query)) {
+    return [];
+  }
+  // A scientific name needs its whole genus, because its first syllables match too many other words.
   const normalizedQuery = normalizeText(query);
   const scientificPrefix = normalizedQuery.includes(' ')
     ? normalizedQuery
@@ -96,22 +76,36 @@ function findSpecies(index: SpotSearchIndex, query: string): Species[] {
   ];
 }
 
+interface SpeciesSearch {
+  speciesQuery: string;
+  /** Undefined for a worldwide search. */
+  locationQuery?: string;
+}
+
+/** Adds to `matches` the spots that it lacks and that have a matching species. */
 function addSpeciesMatches(
   { ranksBySpot, speciesBySpot }: SpotMatches,
-  species: Species,
-  spots: readonly Spot[],
+  index: SpotSearchIndex,
+  { speciesQuery, locationQuery }: SpeciesSearch,
 ): void {
-  for (const spot of spots) {
-    if (!ranksBySpot.has(spot)) {
-      ranksBySpot.set(spot, SPECIES_RANK);
-      speciesBySpot.set(spot, species);
+  const foundSpecies = findSpecies(index, speciesQuery);
+  if (foundSpecies.length === 0) {
+    return;
+  }
+  const localSpots =
+    locationQuery && rankMatches(index.spotIndex, locationQuery);
+  for (const species of foundSpecies) {
+    for (const spot of index.spotsBySpeciesId.get(species.id) ?? []) {
+      if (!ranksBySpot.has(spot) && (!localSpots || localSpots.has(spot))) {
+        ranksBySpot.set(spot, SPECIES_RANK);
+        speciesBySpot.set(spot, species);
+      }
     }
   }
 }
 
-/** Lists each way to read `query` as a species and a location, in either order. */
-function listCombinedQueries(query: string) {
-  const words = query.trim().split(/\s+/);
+/** Lists each way to read `words` as a species and a location, such as "whale shark philippines". */
+function listCombinedSearches(words: string[]): Required<SpeciesSearch>[] {
   if (words.length > MAX_COMBINED_WORD_COUNT) {
     return [];
   }
@@ -125,53 +119,62 @@ function listCombinedQueries(query: string) {
   });
 }
 
-/** Matches a query such as "whale shark philippines". */
-function matchSpeciesInLocation(
+/**
+ * Returns null unless `query` is the full name of a location. Such a query matches no species,
+ * and other spots only by whole words: "bali" finds "Bali Sea" but not Balicasag.
+ */
+function matchLocationName(
   index: SpotSearchIndex,
   query: string,
-): SpotMatches {
-  const matches = { ranksBySpot: new Map(), speciesBySpot: new Map() };
-  for (const { speciesQuery, locationQuery } of listCombinedQueries(query)) {
-    const foundSpecies = findSpecies(index, speciesQuery);
-    if (foundSpecies.length > 0 && matches.ranksBySpot.size === 0) {
-      const localSpots = rankMatches(index.spotIndex, locationQuery);
-      for (const species of foundSpecies) {
-        const spots = index.spotsBySpeciesId.get(species.id) ?? [];
-        addSpeciesMatches(
-          matches,
-          species,
-          spots.filter(spot => localSpots.has(spot)),
-        );
-      }
+): SpotMatches | null {
+  const name = normalizePhrase(query);
+  const localSpots = index.spotsByLocationName.get(name);
+  if (!localSpots) {
+    return null;
+  }
+  const ranksBySpot = new Map<Spot, number>();
+  // A country matches no other spot, because 인도 (India) is also the start of 인도네시아.
+  if (!index.countryNames.has(name)) {
+    for (const [spot] of rankMatches(index.spotIndex, query, 'wholeWord')) {
+      ranksBySpot.set(spot, 1);
+    }
+  }
+  localSpots.forEach(spot => ranksBySpot.set(spot, 0));
+  return { ranksBySpot, speciesBySpot: new Map() };
+}
+
+function matchWords(index: SpotSearchIndex, words: string[]): SpotMatches {
+  const query = words.join(' ');
+  const matches = {
+    ranksBySpot: rankMatches(index.spotIndex, query),
+    speciesBySpot: new Map(),
+  };
+  addSpeciesMatches(matches, index, { speciesQuery: query });
+  for (const search of listCombinedSearches(words)) {
+    // "manta maldives" means more than Manta Point, but "manta point" does not.
+    if (
+      matches.ranksBySpot.size === 0 ||
+      index.spotsByLocationName.has(normalizePhrase(search.locationQuery))
+    ) {
+      addSpeciesMatches(matches, index, search);
     }
   }
   return matches;
 }
 
-/** Finds spots by name, alias, region, country, site type or species. */
+/** Finds spots by name, alias, region, country, attribute or species. */
 export function matchSpots(index: SpotSearchIndex, query: string): SpotMatches {
-  // "oman" means neither Tioman nor every spot with an Oman butterflyfish.
-  if (index.locationNames.has(normalizeText(query))) {
-    return {
-      ranksBySpot: rankMatches(index.spotIndex, query, 'wholeWord'),
-      speciesBySpot: new Map(),
-    };
+  const words = listQueryWords(index, query);
+  const matches =
+    matchLocationName(index, words.join(' ')) ?? matchWords(index, words);
+  if (matches.ranksBySpot.size > 0) {
+    return matches;
   }
-  const matches = {
-    ranksBySpot: rankMatches(index.spotIndex, query),
-    speciesBySpot: new Map(),
-  };
-  // A lone letter occurs in most species names. A lone Chinese character is a word.
-  const foundSpecies = /^[a-zㄱ-ㅎ]$/i.test(query)
-    ? []
-    : findSpecies(index, query);
-  for (const species of foundSpecies) {
-    const spots = index.spotsBySpeciesId.get(species.id) ?? [];
-    addSpeciesMatches(matches, species, spots);
-  }
-  return matches.ranksBySpot.size > 0
-    ? matches
-    : matchSpeciesInLocation(index, query);
+  const [firstWord = '', ...otherWords] = words;
+  const splitWords = splitLocationPrefix(index, firstWord);
+  return splitWords
+    ? matchWords(index, [...splitWords, ...otherWords])
+    : matches;
 }
 
 /** Keeps the listings that matched, in their order unless `sort` is `relevance`. */

@@ -77,6 +77,12 @@ test('the terms can match different text groups', () => {
   expect(searchSiteNames('dahab canyon')).toEqual(['Canyon']);
 });
 
+test('a term does not span two Chinese texts of an item', () => {
+  const index = createSearchIndex(['item'], () => [['海马', '代达罗斯']]);
+
+  expect(searchItems(index, '马代')).toEqual([]);
+});
+
 test('a missing text is not indexed as "null"', () => {
   expect(searchSiteNames('null')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { compact, memoize } from 'es-toolkit';
 import { normalizeText } from './normalize';
 
 // The conjoining jamo to which `normalizeText` reduces Hangul.
@@ -29,9 +30,19 @@ type TermPosition = 'anywhere' | 'wordStart' | 'wholeWord';
 
 type TextPredicate = (text: string) => boolean;
 
+/** `normalizeText` without the optional spaces of Korean, Japanese and Chinese. */
+export function normalizePhrase(text: string): string {
+  return normalizeText(text).replace(SPACES_BEFORE_CJK, '');
+}
+
 /** Returns the text that a query predicate tests. Such texts can be concatenated. */
-export function createSearchText(texts: TextGroup): string {
-  return ` ${normalizeText(texts.join(' ')).replace(SPACES_BEFORE_CJK, '')}`;
+export function createSearchText(
+  texts: TextGroup,
+  normalize = normalizePhrase,
+): string {
+  return ` ${compact(texts)
+    .map(text => normalize(text))
+    .join(' ')}`;
 }
 
 /** `getTextGroups` returns an item's texts by descending importance, such as `[names, [region]]`. */
@@ -39,11 +50,13 @@ export function createSearchIndex<Item>(
   items: readonly Item[],
   getTextGroups: (item: Item) => TextGroup[],
 ): SearchIndex<Item> {
+  // Items share many texts, such as the names of a country.
+  const normalize = memoize(normalizePhrase);
   return items.map(item => {
     const cumulativeTexts: string[] = [];
     let fullText = '';
     for (const group of getTextGroups(item)) {
-      fullText += createSearchText(group);
+      fullText += createSearchText(group, normalize);
       cumulativeTexts.push(fullText);
     }
     return { item, cumulativeTexts, fullText };
