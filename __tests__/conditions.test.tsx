@@ -2,6 +2,7 @@ import { DAY_MS } from '@sumbi/models/conditions';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { startFakeScorerServer } from './support/fake-scorer-server';
+import { startFakeServer } from './support/fake-server';
 import { startFakeWeatherServer } from './support/fake-weather-server';
 import { pressControl, renderApp, restartApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
@@ -119,12 +120,12 @@ describe('the conditions panel', () => {
     expect(screen.queryByText('Fair')).toBeNull();
   });
 
-  test('cautions snorkelers from 0.6 m waves', async () => {
+  test('cautions snorkelers from 0.6 m waves, now and for the selected day', async () => {
     await changeWeather({ wave_height: 0.6 });
 
     await openSpot();
 
-    expect(screen.getByText('Choppy for snorkeling')).toBeOnTheScreen();
+    expect(screen.getAllByText('Choppy for snorkeling')).toHaveLength(2);
   });
 
   test('shows only air and wind for an inland spot', async () => {
@@ -134,6 +135,17 @@ describe('the conditions panel', () => {
       screen.getByText('Inland water has air and wind data only.'),
     ).toBeOnTheScreen();
     expect(screen.queryByText('Waves')).toBeNull();
+  });
+
+  test('lists the hazards while the conditions load', async () => {
+    const unresponsiveServer = await startFakeServer(() => {});
+    await renderApp(
+      createTestDevice({ serverUrl: unresponsiveServer.url }),
+      getSpotOptions(),
+    );
+
+    expect(screen.getByText(/^Watch for: /)).toBeOnTheScreen();
+    await unresponsiveServer.close();
   });
 
   test('links to the weather source', async () => {

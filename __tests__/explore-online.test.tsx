@@ -1,16 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import bundledSpots from '../catalog/build/spots.json';
-import {
-  listSpotNames,
-  openExploreList,
-  panMap,
-  SEOGWIPO,
-} from './support/explore';
+import { listSpotNames, openExploreList, searchSpots } from './support/explore';
 import { startFakeWeatherServer } from './support/fake-weather-server';
 import { pressControl, renderApp, restartApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
 import { createTestDevice } from './support/test-device';
 
+const MUNSEOM = bundledSpots.items.find(spot => spot.id === 'kr-munseom');
 const ULAANBAATAR = { lat: 47.92, lon: 106.92 };
 
 let weatherServer;
@@ -39,7 +35,7 @@ test('a guest who filters to snorkeling and beginner sees only such spots, with 
     .filter(spot => spot.difficulty === 'beginner')
     .filter(spot => spot.activities.includes('snorkel'))
     .map(spot => spot.name.en);
-  await openExploreList(createOnlineDevice(SEOGWIPO));
+  await openExploreList(createOnlineDevice(MUNSEOM));
 
   await pressControl('Filters');
   await pressControl('Snorkeling', 'checkbox');
@@ -54,19 +50,28 @@ test('a guest who filters to snorkeling and beginner sees only such spots, with 
 test('a pin shows the live score', async () => {
   await renderApp(createOnlineDevice());
 
-  await panMap(SEOGWIPO, 0.01);
+  await searchSpots('thistlegorm');
 
   expect(
-    await screen.findByLabelText('Munseom, Score 69, Good'),
+    await screen.findByLabelText('SS Thistlegorm, Score 69, Good'),
   ).toBeOnTheScreen();
 });
 
 test("a row shows the spot's facts, conditions and warning", async () => {
-  await openExploreList(createOnlineDevice({ ...SEOGWIPO, lat: 33.2319 }));
-  await screen.findAllByLabelText('Score 69, Good');
+  await server.callMethod(
+    'pool.query',
+    "UPDATE spots SET difficulty = 'advanced', min_depth_m = 5, max_depth_m = 35 WHERE id = $1",
+    [MUNSEOM.id],
+  );
 
-  expect(screen.getByRole('button', { name: 'Munseom' })).toHaveTextContent(
-    /69Good.*Jeju, South Korea.*Intermediate · 5–35 m.*0\.5 km.*26 °C.*1\.5 m.*High waves/,
+  await openExploreList(
+    createOnlineDevice({ ...MUNSEOM, lat: MUNSEOM.lat + 0.0045 }),
+  );
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Munseom' })).toHaveTextContent(
+      /69Good.*Jeju, South Korea.*Advanced · 5–35 m.*0\.5 km.*26 °C.*1\.5 m.*High waves/,
+    ),
   );
 });
 
@@ -85,13 +90,13 @@ test('offline, the map says how old its scores are', async () => {
 
 describe('Today', () => {
   test('equal scores list the nearest spot first', async () => {
-    await openRecommendations(SEOGWIPO);
+    await openRecommendations(MUNSEOM);
 
     await waitFor(() => expect(listSpotNames()[0]).toBe('Munseom'));
   });
 
   test('a row gives the reason for its score', async () => {
-    await openRecommendations(SEOGWIPO);
+    await openRecommendations(MUNSEOM);
 
     expect(
       await screen.findByRole('button', { name: 'Munseom' }),
@@ -99,11 +104,31 @@ describe('Today', () => {
   });
 
   test('choosing another day ranks that day', async () => {
-    await openRecommendations(SEOGWIPO);
+    await openRecommendations(MUNSEOM);
 
     await userEvent.press(screen.getAllByRole('radio')[2]);
 
     expect(await screen.findByText(/^Best on /)).toBeOnTheScreen();
+  });
+
+  test('the search of Explore can restrict the ranking', async () => {
+    await renderApp(createOnlineDevice());
+    await searchSpots('thistlegorm');
+    await pressControl('Today');
+
+    await pressControl('Only: thistlegorm', 'checkbox');
+
+    await waitFor(() => expect(listSpotNames()).toEqual(['SS Thistlegorm']));
+  });
+
+  test('it explains a ranking in which no spot has a score', async () => {
+    await renderApp(createOnlineDevice());
+    await searchSpots('silfra');
+    await pressControl('Today');
+
+    await pressControl('Only: silfra', 'checkbox');
+
+    expect(await screen.findByText('No spot to recommend')).toBeOnTheScreen();
   });
 
   test('with location denied, the ranking is worldwide', async () => {

@@ -1,17 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listSpotNames } from './support/explore';
 import { pressControl, renderApp } from './support/render-app';
-import { createTestDevice } from './support/test-device';
 import { shiftClock } from './support/shift-clock';
+import { createFixtureDevice } from './support/spot-fixtures';
 
 const RECOMMENDATIONS = { route: { name: 'Recommendations' } };
-const CAPE_KRI = { lat: -0.556, lon: 130.69 };
 
 afterEach(() => jest.restoreAllMocks());
 
 test('in January, the southern list has Raja Ampat with its true months', async () => {
   shiftClock('2027-01-15T12:00Z');
-  await renderApp(createTestDevice({ position: CAPE_KRI }), RECOMMENDATIONS);
+  await renderApp(createFixtureDevice(), RECOMMENDATIONS);
 
   await pressControl('Season', 'tab');
   await pressControl('Southern', 'radio');
@@ -22,7 +21,7 @@ test('in January, the southern list has Raja Ampat with its true months', async 
 });
 
 test('Season starts on the home hemisphere', async () => {
-  const device = createTestDevice();
+  const device = createFixtureDevice();
   device.services.locale.countryCode = 'AU';
   await renderApp(device, RECOMMENDATIONS);
 
@@ -32,9 +31,12 @@ test('Season starts on the home hemisphere', async () => {
 });
 
 test('without any forecast, Today leads to the spots in season', async () => {
-  await renderApp(createTestDevice(), RECOMMENDATIONS);
+  shiftClock('2027-09-15T12:00Z');
+  await renderApp(createFixtureDevice(), RECOMMENDATIONS);
 
   await pressControl('See what’s in season');
 
-  await waitFor(() => expect(listSpotNames()).not.toEqual([]));
+  await waitFor(() =>
+    expect(listSpotNames()).toEqual(['Munseom', 'Blue Hole', 'Inland Sea']),
+  );
 });

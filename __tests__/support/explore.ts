@@ -1,8 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { enterText, pressControl, renderApp } from './render-app';
 
-export const SEOGWIPO = { lat: 33.2275, lon: 126.5677 };
-
 export async function openExploreList(device) {
   await renderApp(device);
   await pressControl('Show list');
@@ -28,9 +26,9 @@ export function getMapRegion() {
   return screen.getByTestId('map').props.region;
 }
 
-/** Centres the map on `position`, with a viewport `spanDeg` wide and high. */
-export async function panMap(position, spanDeg) {
-  const region = { ...position, latDelta: spanDeg, lonDelta: spanDeg };
+/** Centres the map on a position, with a viewport `spanDeg` wide and high. */
+export async function panMap({ lat, lon }, spanDeg) {
+  const region = { lat, lon, latDelta: spanDeg, lonDelta: spanDeg };
   fireEvent(screen.getByTestId('map'), 'pan', region);
   await waitFor(() => expect(getMapRegion()).toEqual(region));
   return region;

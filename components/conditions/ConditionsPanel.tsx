@@ -1,8 +1,5 @@
 import type { Spot } from '@sumbi/models/catalog';
-import {
-  isRoughForSnorkeling,
-  type DetailedView,
-} from '@sumbi/models/conditions';
+import { hasSnorkelCaution, type DetailedView } from '@sumbi/models/conditions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,9 +38,7 @@ export function ConditionsPanel({
         // The first danger is the headline.
         warnings={isDangerous ? view.warnings.slice(1) : view.warnings}
         hasSnorkelCaution={
-          !isDangerous &&
-          spot.activities.includes('snorkel') &&
-          isRoughForSnorkeling(view)
+          spot.activities.includes('snorkel') && hasSnorkelCaution(view)
         }
       />
       <View style={styles.notes}>
@@ -53,7 +48,6 @@ export function ConditionsPanel({
             {t('conditions.scope')}
           </Text>
         )}
-
         <SourceCredit />
       </View>
       <ExplanationSheet

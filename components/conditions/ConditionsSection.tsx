@@ -20,9 +20,11 @@ const DAY_SKELETON_HEIGHT = 460;
 
 function WeekForecast({
   view,
+  spot,
   isLoading,
 }: {
   view: DetailedView;
+  spot: PanelSpot;
   isLoading: boolean;
 }) {
   const { t } = useTranslation();
@@ -43,7 +45,11 @@ function WeekForecast({
       {isLoading && day.hours.length === 0 ? (
         <Skeleton height={DAY_SKELETON_HEIGHT} />
       ) : (
-        <DayDetail view={view} day={day} />
+        <DayDetail
+          view={view}
+          day={day}
+          isSnorkelSpot={spot.activities.includes('snorkel')}
+        />
       )}
     </Section>
   );
@@ -82,12 +88,21 @@ export function ConditionsSection({
           />
         )}
         <ConditionsPanel view={view} spot={spot} />
-        <WeekForecast view={view} isLoading={status === 'loading'} />
+        <WeekForecast
+          view={view}
+          spot={spot}
+          isLoading={status === 'loading'}
+        />
       </View>
     );
   }
   if (!hasFailed) {
-    return <ConditionsSkeleton />;
+    return (
+      <View style={styles.section}>
+        <ConditionsSkeleton />
+        <HazardLine hazards={spot.hazards} />
+      </View>
+    );
   }
   return (
     <View style={styles.section}>

@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, type IconName } from '../common';
 import { useConditionsText } from './use-conditions-text';
 
-/** Above this text scale, four measurements no longer fit in one row. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+/** The window width, at the default text size, from which four measurements fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface MeasurementProps {
   icon: IconName;
@@ -17,15 +17,10 @@ interface MeasurementProps {
 }
 
 function Measurement({ icon, label, value, details }: MeasurementProps) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   return (
-    <View
-      accessible
-      style={[
-        styles.measurement,
-        fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.halfWidth,
-      ]}
-    >
+    <View accessible style={isSingleRow ? styles.column : styles.halfWidth}>
       <View style={styles.label}>
         <Icon name={icon} size={16} />
         <Text variant="caption" color="accent">
@@ -100,7 +95,7 @@ export function CurrentMeasurements({ view }: { view: DetailedView }) {
 
 const styles = StyleSheet.create({
   measurements: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
-  measurement: { flexGrow: 1, width: '25%' },
+  column: { flexGrow: 1, maxWidth: '50%', paddingRight: 4 },
   halfWidth: { width: '50%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

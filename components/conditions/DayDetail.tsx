@@ -1,4 +1,8 @@
-import type { DayForecast, DetailedView } from '@sumbi/models/conditions';
+import {
+  hasSnorkelCaution,
+  type DayForecast,
+  type DetailedView,
+} from '@sumbi/models/conditions';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,13 +13,13 @@ import { useConditionsText } from './use-conditions-text';
 import { WarningList } from './WarningList';
 import { getWeatherIcon } from './weather-icons';
 
-export function DayDetail({
-  view,
-  day,
-}: {
+interface DayDetailProps {
   view: DetailedView;
   day: DayForecast;
-}) {
+  isSnorkelSpot: boolean;
+}
+
+export function DayDetail({ view, day, isSnorkelSpot }: DayDetailProps) {
   const { t } = useTranslation();
   const { formatWallClock } = useFormatter();
   const { formatAsOf, formatBestWindow } = useConditionsText();
@@ -36,7 +40,17 @@ export function DayDetail({
           </View>
         )}
       </View>
-      <WarningList warnings={day.warnings} />
+      <WarningList
+        warnings={day.warnings}
+        hasSnorkelCaution={
+          isSnorkelSpot &&
+          hasSnorkelCaution({
+            waveHeightM: day.waveHeightMaxM,
+            windSpeedMs: day.windSpeedMaxMs,
+            warnings: day.warnings,
+          })
+        }
+      />
       {detailsFetchedAt && (
         <View style={styles.row}>
           {day.bestWindow && (

@@ -1,6 +1,6 @@
 import { getScoreStatus, type DayForecast } from '@sumbi/models/conditions';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   createThemedStyles,
   PAGE_MARGIN,
@@ -11,6 +11,9 @@ import { ScoreTile } from './ScoreTile';
 import { useConditionsText } from './use-conditions-text';
 import { WarningIcon } from './WarningIcon';
 import { getWeatherIcon } from './weather-icons';
+
+/** At the default text size, seven days fill the narrowest phone. */
+const MIN_DAY_WIDTH = 46;
 
 interface DayTabProps {
   day: DayForecast;
@@ -25,6 +28,7 @@ function DayTab({ day, isToday, isSelected, onPress }: DayTabProps) {
   const { formatWallClock } = useFormatter();
   const text = useConditionsText();
   const styles = useStyles();
+  const minWidth = MIN_DAY_WIDTH * useWindowDimensions().fontScale;
   const label = [
     isToday ? t('common.today') : formatWallClock(day.date, 'longWeekday'),
     text.describeScore(day.score, getScoreStatus(day)),
@@ -37,7 +41,7 @@ function DayTab({ day, isToday, isSelected, onPress }: DayTabProps) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[styles.day, { minWidth }, isSelected && styles.selectedDay]}
     >
       <Text variant="caption" weight={isSelected ? 'medium' : 'regular'}>
         {isToday ? t('common.today') : formatWallClock(day.date, 'weekday')}
@@ -107,7 +111,6 @@ const useStyles = createThemedStyles(colors => ({
   days: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
   day: {
     flexGrow: 1,
-    minWidth: 46,
     maxWidth: 88,
     alignItems: 'center',
     gap: 2,

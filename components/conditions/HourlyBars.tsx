@@ -19,10 +19,12 @@ const MARKER_SIZE = 6;
 const AXIS_MINUTES = [6 * 60, 12 * 60, 18 * 60];
 
 function getBarOpacity(
-  { minuteOfDay, isDaylight }: HourForecast,
+  { minuteOfDay, isDaylight, warnings }: HourForecast,
   best: TimeWindow | null,
 ): number {
-  if (best && minuteOfDay >= best.startMinute && minuteOfDay < best.endMinute) {
+  const isBest =
+    best && minuteOfDay >= best.startMinute && minuteOfDay < best.endMinute;
+  if (isBest || warnings.length > 0) {
     return 1;
   }
   return isDaylight ? 0.55 : 0.25;
@@ -35,7 +37,7 @@ interface HourlyBarsProps {
 }
 
 /**
- * One bar per hour: solid in the best window and faint at night. A touch or drag
+ * One bar per hour: solid if best or dangerous, and faint at night. A touch or drag
  * selects an hour. Screen readers use the buttons of `HourReadout` instead.
  */
 export function HourlyBars({ day, selectedIndex, onSelect }: HourlyBarsProps) {

@@ -24,7 +24,7 @@ const CIRCLE = {
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** Fills clockwise to `score`. Reanimated skips the animation under reduced motion. */
+/** Fills clockwise to `score`, or completely for a danger. Reanimated skips the animation under reduced motion. */
 export function ScoreRing({
   score,
   status,
@@ -34,10 +34,11 @@ export function ScoreRing({
 }) {
   const { colors } = useTheme();
   const color = SCORE_TEXT_COLORS[status];
+  const filledFraction = status === 'danger' ? 1 : score / 100;
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withTiming(score / 100, { duration: 500 }));
-  }, [progress, score]);
+    progress.set(withTiming(filledFraction, { duration: 500 }));
+  }, [progress, filledFraction]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
   }));

@@ -52,7 +52,8 @@ export function RangeFilter({ measure, range, onChange }: RangeFilterProps) {
     return (
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not make the thumb adjustable for VoiceOver.
+        accessibilityRole="adjustable"
         aria-label={t(`explore.range.${bound}`, { title })}
         aria-valuetext={`${value} ${getUnitSymbol(measure)}`}
         accessibilityActions={THUMB_ACTIONS}

@@ -1,1 +1,3 @@
 export { ExploreScreen } from './ExploreScreen';
+export { SearchResultsChip } from './SearchResultsChip';
+export { useExploreResults } from './use-explore-results';

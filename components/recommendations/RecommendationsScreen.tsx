@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, TOUCH_TARGET_SIZE } from '../../stylesheets/theme';
 import { Screen, Text, Touchable, useAppStore } from '../common';
+import { SearchResultsChip, useExploreResults } from '../explore';
 import { useInitialPositionRequest, useSpotListings } from '../spots';
 import { SeasonTab } from './SeasonTab';
 import { TodayTab } from './TodayTab';
@@ -14,8 +15,21 @@ export function RecommendationsScreen() {
   const styles = useStyles();
   const [activeTab, setActiveTab] = useState<(typeof TABS)[number]>('today');
   const spots = useAppStore('catalog', state => state.spots);
-  const listings = useSpotListings(spots);
+  const allListings = useSpotListings(spots);
+  const results = useExploreResults();
+  const [isSearchApplied, setIsSearchApplied] = useState(false);
   useInitialPositionRequest();
+
+  const hasResults = results.listings.length > 0;
+  const listings =
+    hasResults && isSearchApplied ? results.listings : allListings;
+  const searchChip = hasResults && (
+    <SearchResultsChip
+      results={results}
+      isSelected={isSearchApplied}
+      onChange={setIsSearchApplied}
+    />
+  );
 
   return (
     <Screen>
@@ -40,10 +54,11 @@ export function RecommendationsScreen() {
       {activeTab === 'today' ? (
         <TodayTab
           listings={listings}
+          searchChip={searchChip}
           onShowSeason={() => setActiveTab('season')}
         />
       ) : (
-        <SeasonTab listings={listings} />
+        <SeasonTab listings={listings} searchChip={searchChip} />
       )}
     </Screen>
   );

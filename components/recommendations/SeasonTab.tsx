@@ -2,7 +2,7 @@ import { getBestMonths, type Spot } from '@sumbi/models/catalog';
 import type { SpotListing } from '@sumbi/models/explore';
 import { hemisphereSchema, type Hemisphere } from '@sumbi/models/geo';
 import { recommendForSeason } from '@sumbi/models/recommendations';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -15,7 +15,12 @@ import {
 import { formatMonths, SpotList, SpotRow, useOpenSpot } from '../spots';
 import { listStyles } from './list-styles';
 
-export function SeasonTab({ listings }: { listings: SpotListing[] }) {
+interface SeasonTabProps {
+  listings: SpotListing[];
+  searchChip: ReactNode;
+}
+
+export function SeasonTab({ listings, searchChip }: SeasonTabProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openSpot = useOpenSpot();
@@ -56,6 +61,7 @@ export function SeasonTab({ listings }: { listings: SpotListing[] }) {
             getLabel={option => t(`catalog.hemispheres.${option}`)}
             onChange={setHemisphere}
           />
+          {searchChip}
           <Section
             title={t('recommendations.bestInMonth', {
               month: formatter.formatMonth(month, 'longMonth'),

@@ -7,7 +7,7 @@ import {
   recommendForToday,
   type RecommendationScope,
 } from '@sumbi/models/recommendations';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -21,20 +21,56 @@ import {
 import { ConditionsNotice, SpotList, useLocate } from '../spots';
 import { DaySelector } from './DaySelector';
 import { listStyles } from './list-styles';
-import { RecommendationRow, RowSkeletons } from './RecommendationRow';
+import { RecommendationRow } from './RecommendationRow';
+import { RowSkeletons } from './RowSkeletons';
 
 interface TodayTabProps {
   listings: SpotListing[];
+  searchChip: ReactNode;
   onShowSeason(): void;
 }
 
-export function TodayTab({ listings, onShowSeason }: TodayTabProps) {
+function EmptyRanking({
+  listings,
+  onShowSeason,
+}: Omit<TodayTabProps, 'searchChip'>) {
+  const { t } = useTranslation();
+  const status = useAppStore('conditions', state => state.summariesStatus);
+  if (listings.some(listing => listing.conditions !== null)) {
+    return (
+      <EmptyState
+        icon="weather-windy"
+        title={t('recommendations.unsuitableDay.title')}
+        message={t('recommendations.unsuitableDay.message')}
+      />
+    );
+  }
+  if (status === 'loading') {
+    return <RowSkeletons />;
+  }
+  return (
+    <EmptyState
+      icon="weather-cloudy-clock"
+      title={t('recommendations.emptyDay.title')}
+      message={t('recommendations.emptyDay.message')}
+      action={{
+        label: t('recommendations.emptyDay.action'),
+        onPress: onShowSeason,
+      }}
+    />
+  );
+}
+
+export function TodayTab({
+  listings,
+  searchChip,
+  onShowSeason,
+}: TodayTabProps) {
   const { t } = useTranslation();
   const { formatDistance, formatWallClock } = useFormatter();
   const { locateUser, permissionDialog } = useLocate();
   const position = useAppStore('location', state => state.position);
   const isLocating = useAppStore('location', state => state.isLocating);
-  const status = useAppStore('conditions', state => state.summariesStatus);
   const nowMs = useAppStore('device', state => state.nowMs);
   const [chosenDate, setChosenDate] = useState<string>();
   const [chosenScope, setChosenScope] = useState<RecommendationScope>('nearby');
@@ -69,6 +105,7 @@ export function TodayTab({ listings, onShowSeason }: TodayTabProps) {
         getLabel={option => t(`recommendations.scopes.${option}`, { radius })}
         onChange={chooseScope}
       />
+      {searchChip}
       <ConditionsNotice />
       {isLocating && !position && (
         <Notice icon="crosshairs-gps" message={t('recommendations.locating')} />
@@ -92,17 +129,6 @@ export function TodayTab({ listings, onShowSeason }: TodayTabProps) {
       )}
     </View>
   );
-  const emptyState = (
-    <EmptyState
-      icon="weather-cloudy-clock"
-      title={t('recommendations.emptyDay.title')}
-      message={t('recommendations.emptyDay.message')}
-      action={{
-        label: t('recommendations.emptyDay.action'),
-        onPress: onShowSeason,
-      }}
-    />
-  );
 
   return (
     <>
@@ -112,7 +138,7 @@ export function TodayTab({ listings, onShowSeason }: TodayTabProps) {
         renderItem={({ item }) => <RecommendationRow recommendation={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          status === 'loading' ? <RowSkeletons /> : emptyState
+          <EmptyRanking listings={listings} onShowSeason={onShowSeason} />
         }
       />
       {permissionDialog}

@@ -13,6 +13,14 @@ function getSpotRoute(spotId = 'jp-cape-maeda-blue-cave'): AppRoute {
   return { name: 'SpotDetail', params: { spotId } };
 }
 
+async function openLoadedSpot(
+  { page, t, openApp }: ScenarioContext,
+  spotId?: string,
+) {
+  await openApp(getSpotRoute(spotId));
+  await page.getByText(t('conditions.forecast.maxWind')).waitFor();
+}
+
 async function fetchSummaries({
   server,
 }: ScenarioContext): Promise<ConditionsSummary[]> {
@@ -29,8 +37,8 @@ async function captureForecast(
 }
 
 export const current: Scenario = async context => {
-  const { t, openApp, pressControl, captureScreen } = context;
-  await openApp(getSpotRoute());
+  const { t, pressControl, captureScreen } = context;
+  await openLoadedSpot(context);
   await captureScreen('conditions');
   await captureForecast(context, 'conditions-forecast');
   await pressControl(t('conditions.explanation.title'));
@@ -42,7 +50,7 @@ export const roughSea: Scenario = async context => {
     await fetchSummaries(context),
     summary => summary.waveHeightM ?? 0,
   );
-  await context.openApp(getSpotRoute(roughest?.spotId));
+  await openLoadedSpot(context, roughest?.spotId);
   await context.captureScreen('conditions-rough');
   await captureForecast(context, 'conditions-rough-forecast');
 };
@@ -51,12 +59,13 @@ export const inland: Scenario = async context => {
   const lake = (await fetchSummaries(context)).find(
     summary => summary.waveHeightM === null,
   );
-  await context.openApp(getSpotRoute(lake?.spotId));
+  await openLoadedSpot(context, lake?.spotId);
   await context.captureScreen('conditions-inland');
 };
 
-export const offline: Scenario = async ({ page, openApp, captureScreen }) => {
-  await openApp(getSpotRoute());
+export const offline: Scenario = async context => {
+  const { page, openApp, captureScreen } = context;
+  await openLoadedSpot(context);
   await page.route(API_PATTERN, route => route.abort());
   await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
   await openApp(getSpotRoute());

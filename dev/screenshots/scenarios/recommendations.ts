@@ -12,6 +12,16 @@ export const nearby: Scenario = async context => {
   await captureScreen('recommendations-season');
 };
 
+export const search: Scenario = async context => {
+  const { page, t, openApp, pressControl, captureScreen } = context;
+  await openApp({ name: 'Explore' });
+  await page.getByRole('searchbox').fill('Okinawa');
+  await pressControl(t('catalog.activities.snorkel'));
+  await pressControl(t('common.today'));
+  await pressControl('Okinawa', 'checkbox');
+  await captureScreen('recommendations-search');
+};
+
 export const inland: Scenario = async ({ openApp, captureScreen }) => {
   await openApp({ name: 'Recommendations' }, { position: ULAANBAATAR });
   await captureScreen('recommendations-none-nearby');

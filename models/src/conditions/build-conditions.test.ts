@@ -233,9 +233,23 @@ describe('the best window', () => {
     });
   });
 
-  it('is absent if every hour is dangerous', () => {
+  it('is absent on a day with a danger warning', () => {
     expect(
-      getSaturday({ '2026-03-07': { waveHeightM: 3 } }).bestWindow,
+      getSaturday({ '2026-03-07T14': { waveHeightM: 3 } }).bestWindow,
+    ).toBeNull();
+  });
+
+  it('is absent in polar night', () => {
+    expect(getSaturdayWithSun(0, 0).bestWindow).toBeNull();
+  });
+
+  it('is absent after sunset', () => {
+    const sunriseMs = Date.parse('2026-03-06T01:00Z');
+    const sunTimes = [{ sunriseMs, sunsetMs: NOW_MS - HOUR_MS }];
+
+    expect(
+      createConditions({ series: { ...createSeries(), sunTimes } }).forecast[0]
+        .bestWindow,
     ).toBeNull();
   });
 

@@ -4,7 +4,7 @@ import {
   type Conditions,
   type ConditionsSummary,
 } from './conditions';
-import { buildDayDetails, summarizeDay } from './day-forecast';
+import { buildDayForecast, summarizeDay } from './day-forecast';
 import { listLocalDays } from './local-days';
 import { getUtcOffsetMin } from './local-time';
 import { selectScore, type DiveScore } from './score';
@@ -93,9 +93,8 @@ export function buildConditions(
     windGustMs: hour.windGustMs,
     windDirectionDeg: hour.windDirectionDeg,
     weather: getWeatherType(hour.weatherCode),
-    forecast: days.map(day => ({
-      ...summarizeDay(day, series, site.entryTypes.includes('shore')),
-      ...buildDayDetails(day, nowMs),
+    forecast: days.map((day, index) => ({
+      ...buildDayForecast(day, summary.forecast[index]!, nowMs),
       tide: getDayTide(tides, day),
     })),
     tideStation: tides.station,

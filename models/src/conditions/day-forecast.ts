@@ -86,16 +86,20 @@ function getDaylight({ sunTimes, timeZone }: LocalDay): TimeWindow | null {
   };
 }
 
-/** While daylight remains, the hours before `nowMs` are not candidates. */
+/** Null on a day with a danger warning, in polar night, and once the daylight has passed. */
 function getBestDaylightWindow(
   day: LocalDay,
+  { warnings }: DaySummary,
   nowMs: number,
 ): TimeWindow | null {
-  const remainingHours = day.scoredHours.filter(
-    hour => hour.timeMs + HOUR_MS > nowMs,
+  if (warnings.some(isDanger)) {
+    return null;
+  }
+  const best = findBestWindow(
+    day.daylightHours
+      .filter(hour => hour.timeMs + HOUR_MS > nowMs)
+      .map(hour => buildHourForecast(hour, day)),
   );
-  const hours = remainingHours.length > 0 ? remainingHours : day.scoredHours;
-  const best = findBestWindow(hours.map(hour => buildHourForecast(hour, day)));
   const daylight = getDaylight(day);
   if (!best || !daylight || daylight.endMinute <= best.startMinute) {
     return best;
@@ -103,14 +107,16 @@ function getBestDaylightWindow(
   return { ...best, endMinute: Math.min(best.endMinute, daylight.endMinute) };
 }
 
-/** Returns the weather fields that a `DayForecast` adds to a `DaySummary`. */
-export function buildDayDetails(
+/** Adds the hours and the secondary values of `day` to its `summary`. */
+export function buildDayForecast(
   day: LocalDay,
+  summary: DaySummary,
   nowMs: number,
-): Omit<DayForecast, keyof DaySummary | 'tide'> {
+): Omit<DayForecast, 'tide'> {
   const { hours, scoredHours } = day;
   const { windSpeedMs, waterTempC } = getScoreInputs(day);
   return {
+    ...summary,
     windSpeedMaxMs: windSpeedMs,
     waterTempC,
     airTempMinC: aggregateValues(hours, 'airTempC', getMin),
@@ -121,7 +127,7 @@ export function buildDayDetails(
       aggregateValues(scoredHours, 'weatherCode', getMax),
     ),
     daylight: getDaylight(day),
-    bestWindow: getBestDaylightWindow(day, nowMs),
+    bestWindow: getBestDaylightWindow(day, summary, nowMs),
     hours: hours.map(hour => buildHourForecast(hour, day)),
   };
 }

@@ -22,6 +22,7 @@ const getWallClockFormat = memoize(
     }),
 );
 
+/** For the server only: on Android, Hermes does not guarantee the format that this parses. */
 export function getUtcOffsetMin(timeMs: number, timeZone: string): number {
   const wallClock = getWallClockFormat(timeZone).format(timeMs);
   const wallClockMs = Date.parse(`${wallClock.replace(' ', 'T')}Z`);

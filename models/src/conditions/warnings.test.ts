@@ -1,9 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  getWarningLevel,
-  isRoughForSnorkeling,
-  listWarnings,
-} from './warnings';
+import { getWarningLevel, hasSnorkelCaution, listWarnings } from './warnings';
 
 const NO_INPUTS = {
   waveHeightM: null,
@@ -56,7 +52,7 @@ describe('getWarningLevel', () => {
   });
 });
 
-describe('isRoughForSnorkeling', () => {
+describe('hasSnorkelCaution', () => {
   it.each([
     [0.59, 6.9, false],
     [0.6, 2, true],
@@ -64,7 +60,19 @@ describe('isRoughForSnorkeling', () => {
   ])(
     'with %s m waves and %s m/s wind is %s',
     (waveHeightM, windSpeedMs, expected) => {
-      expect(isRoughForSnorkeling({ waveHeightM, windSpeedMs })).toBe(expected);
+      expect(
+        hasSnorkelCaution({ waveHeightM, windSpeedMs, warnings: [] }),
+      ).toBe(expected);
     },
   );
+
+  it('is false under a danger warning', () => {
+    expect(
+      hasSnorkelCaution({
+        waveHeightM: 3,
+        windSpeedMs: 2,
+        warnings: ['dangerousWaves'],
+      }),
+    ).toBe(false);
+  });
 });

@@ -61,9 +61,14 @@ export function getWarningLevel(warnings: Warning[]): WarningLevel | null {
   return warnings.some(isDanger) ? 'danger' : 'caution';
 }
 
-export function isRoughForSnorkeling({
+/** False under a danger warning, which applies to snorkelers too. */
+export function hasSnorkelCaution({
   waveHeightM,
   windSpeedMs,
-}: Omit<ScoreInputs, 'waterTempC'>): boolean {
-  return isAtLeast(waveHeightM, 0.6) || isAtLeast(windSpeedMs, 7);
+  warnings,
+}: Omit<ScoreInputs, 'waterTempC'> & { warnings: Warning[] }): boolean {
+  return (
+    !warnings.some(isDanger) &&
+    (isAtLeast(waveHeightM, 0.6) || isAtLeast(windSpeedMs, 7))
+  );
 }

@@ -6,6 +6,7 @@ export const explore = {
   spotNoun_other: 'spots',
   showSpots_one: 'Show {{count}} spot',
   showSpots_other: 'Show {{count}} spots',
+  onlyResults: 'Only: {{criteria}}',
   empty: {
     title: 'No spots match',
     message: 'Try another spelling or fewer filters.',

@@ -18,6 +18,11 @@ export const recommendations = {
     message: 'Recommendations by season work without one.',
     action: 'See what’s in season',
   },
+  unsuitableDay: {
+    title: 'No spot to recommend',
+    message:
+      'Conditions are dangerous or unknown, or the spots are closed. Try another day.',
+  },
   bestInMonth: 'At their best in {{month}}',
   bestMonths: 'Best: {{months}}',
   emptySeason: {

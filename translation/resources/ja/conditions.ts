@@ -36,7 +36,7 @@ export const conditions: Translation<typeof english> = {
     coldWater: '非常に低い水温',
     recentRain: '大雨による濁り',
   },
-  roughForSnorkeling: 'シュノーケリングには波が高め',
+  roughForSnorkeling: 'シュノーケリングは波と風に注意',
   dangerAdvice: '収まるまで水に入らないでください。',
   staleAdvice: 'その後、状況が変わった可能性があります。',
   inlandExplanation: '内陸のポイントは気温と風のみ表示します。',

@@ -7,6 +7,7 @@ export const explore: Translation<typeof english> = {
   showMap: '地図を表示',
   spotNoun_other: 'ポイント',
   showSpots_other: '{{count}}件のポイントを表示',
+  onlyResults: '{{criteria}}のみ',
   empty: {
     title: '該当するポイントがありません',
     message: '別のキーワードにするか、条件を減らしてください。',

@@ -21,6 +21,11 @@ export const recommendations: Translation<typeof english> = {
     message: 'シーズンのおすすめは予報がなくても見られます。',
     action: 'シーズンのおすすめを見る',
   },
+  unsuitableDay: {
+    title: 'おすすめできるポイントがありません',
+    message:
+      '海況が危険または不明か、クローズ期間中です。別の日を選んでください。',
+  },
   bestInMonth: '{{month}}がベストシーズン',
   bestMonths: 'ベスト：{{months}}',
   emptySeason: {

@@ -7,6 +7,7 @@ export const explore: Translation<typeof english> = {
   showMap: '지도 보기',
   spotNoun_other: '포인트',
   showSpots_other: '포인트 {{count}}곳 보기',
+  onlyResults: '조건 적용: {{criteria}}',
   empty: {
     title: '조건에 맞는 포인트가 없습니다',
     message: '다른 검색어를 입력하거나 필터를 줄여 보세요.',

@@ -21,6 +21,11 @@ export const recommendations: Translation<typeof english> = {
     message: '시즌별 추천은 예보 없이도 볼 수 있습니다.',
     action: '시즌 추천 보기',
   },
+  unsuitableDay: {
+    title: '추천할 포인트가 없습니다',
+    message:
+      '바다가 위험하거나 예보가 없거나 입수 금지 기간입니다. 다른 날을 선택해 보세요.',
+  },
   bestInMonth: '{{month}}에 가장 좋은 곳',
   bestMonths: '추천 시기: {{months}}',
   emptySeason: {

@@ -7,6 +7,7 @@ export const explore: Translation<typeof english> = {
   showMap: '显示地图',
   spotNoun_other: '个潜点',
   showSpots_other: '查看 {{count}} 个潜点',
+  onlyResults: '只看：{{criteria}}',
   empty: {
     title: '没有符合条件的潜点',
     message: '请换个关键词，或减少筛选条件。',

@@ -20,6 +20,10 @@ export const recommendations: Translation<typeof english> = {
     message: '当季推荐无需预报也能查看。',
     action: '查看当季推荐',
   },
+  unsuitableDay: {
+    title: '没有可推荐的潜点',
+    message: '海况危险或未知，或潜点处于关闭期。请换一天试试。',
+  },
   bestInMonth: '{{month}}最佳潜点',
   bestMonths: '最佳：{{months}}',
   emptySeason: {
