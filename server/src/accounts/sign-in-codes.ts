@@ -1,4 +1,9 @@
-import { randomBytes, randomInt, scrypt } from 'node:crypto';
+import {
+  randomBytes,
+  randomInt,
+  scrypt,
+  type ScryptOptions,
+} from 'node:crypto';
 import { promisify } from 'node:util';
 import {
   SIGN_IN_CODE_LENGTH,
@@ -12,12 +17,16 @@ import { ApiError } from '../http/api-error';
 const MAX_ATTEMPT_COUNT = 5;
 const SALT_BYTE_COUNT = 16;
 const HASH_BYTE_COUNT = 32;
+// The CPU time of the defaults in 1 MB instead of 16 MB, which glibc would retain for each thread.
+const SCRYPT_OPTIONS = { cost: 1024, parallelization: 16 };
 
-const computeScrypt = promisify<string, Buffer, number, Buffer>(scrypt);
+const computeScrypt = promisify<string, Buffer, number, ScryptOptions, Buffer>(
+  scrypt,
+);
 
 /** A slow hash, because a fast one is reversed by trying all 10^6 codes. */
 function hashCode(code: string, salt: Buffer): Promise<Buffer> {
-  return computeScrypt(code, salt, HASH_BYTE_COUNT);
+  return computeScrypt(code, salt, HASH_BYTE_COUNT, SCRYPT_OPTIONS);
 }
 
 export function generateSignInCode(): string {
