@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createSubsurfaceFile } from '../dev/sample-data/subsurface-file';
 import { createStores } from '../stores';
-import { createLogInput } from './support/records';
+import { createLogInput, createLogInputs } from './support/records';
 import { pressControl, renderApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
 import { signInDevice } from './support/sign-in-device';
@@ -48,13 +48,10 @@ async function importDives(diveCount) {
   await screen.findByText(`${diveCount} dives imported`);
 }
 
-async function editFirstLog() {
+/** Calls `changeRecords` with the records store's state while the app is closed. */
+async function restartApp(changeRecords) {
   await screen.unmountAsync();
-  const { records, patchRecord } = createStores(
-    device.services,
-  ).records.getState();
-  const [log] = records.diveLog.values();
-  patchRecord('diveLog', log, { notes: 'Edited' });
+  changeRecords(createStores(device.services).records.getState());
   await renderApp(device, { route: ROUTE });
 }
 
@@ -88,7 +85,10 @@ test('the last import can be undone', async () => {
 
 test('undo offers to keep a dive that was edited since', async () => {
   await importDives(3);
-  await editFirstLog();
+  await restartApp(({ records, patchRecord }) => {
+    const [log] = records.diveLog.values();
+    patchRecord('diveLog', log, { notes: 'Edited' });
+  });
 
   await pressControl('Undo');
   await pressControl('Remove 2 unchanged dives');
@@ -152,6 +152,18 @@ test('an unreadable row is listed with its reason', async () => {
   expect(await screen.findByText('Max depth: can’t be read')).toBeOnTheScreen();
 });
 
+test('a tank size in cubic feet gets instructions', async () => {
+  await openScreen();
+  await chooseFile(
+    'Date,Depth (ft),Duration,Tank (cu ft)\n2025-04-03,60,45,80',
+  );
+  await previewTable();
+
+  await pressControl(/Problems/, 'tab');
+
+  expect(await screen.findByText(/not cubic feet$/)).toBeOnTheScreen();
+});
+
 test('a file that is not UTF-8 gets instructions', async () => {
   await openScreen();
 
@@ -171,4 +183,28 @@ test.each([
   expect(device.services.documents.sharedFiles).toMatchObject([
     { name: fileName, text: expect.stringContaining('Munseom') },
   ]);
+});
+
+test('more than 5,000 logs get a warning about the size of UDDF', async () => {
+  await openScreen();
+  await restartApp(({ saveRecords }) =>
+    saveRecords('diveLog', createLogInputs(5001)),
+  );
+
+  expect(await screen.findByText(/Keep a CSV file/)).toBeOnTheScreen();
+});
+
+test('Delete account explains why export is unavailable before the first sync', async () => {
+  device = createTestDevice({ serverUrl: server.url });
+  const email = 'unsynced@sumbi.test';
+  const { requestCode, verifyCode } = createStores(
+    device.services,
+  ).account.getState();
+  await requestCode(email, 'en');
+  await verifyCode(email, await server.callMethod('mailer.getLastCode', email));
+  device.setNetwork({ isOnline: false });
+
+  await renderApp(device, { route: { name: 'DeleteAccount' } });
+
+  expect(await screen.findByText(/finished downloading/)).toBeOnTheScreen();
 });

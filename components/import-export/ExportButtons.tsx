@@ -1,15 +1,21 @@
-import { EXPORT_FORMATS, type ExportFormat } from '@sumbi/models/export';
+import {
+  EXPORT_FORMATS,
+  MAX_REIMPORTABLE_UDDF_LOG_COUNT,
+  type ExportFormat,
+} from '@sumbi/models/export';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectExportedDives } from '../../stores/exported-dives';
 import {
   Button,
+  Notice,
   Text,
   useAppStore,
   useDeviceServices,
   useStores,
 } from '../common';
+import { useHasAllLogs } from './FirstSyncNotice';
 import { useShowError } from './use-show-error';
 
 const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];
@@ -19,10 +25,9 @@ export function ExportButtons() {
   const { documents } = useDeviceServices();
   const stores = useStores();
   const showError = useShowError();
-  const canExport = useAppStore(
-    'records',
-    state => state.lastSyncedAt !== null && state.records.diveLog.size > 0,
-  );
+  const hasAllLogs = useHasAllLogs();
+  const logCount = useAppStore('records', state => state.records.diveLog.size);
+  const canExport = hasAllLogs && logCount > 0;
   const [busyFormat, setBusyFormat] = useState<ExportFormat>();
 
   async function shareLogbook(format: ExportFormat) {
@@ -55,6 +60,13 @@ export function ExportButtons() {
       <Text variant="caption" color="secondaryText" align="center">
         {t(`importExport.export.${format}.hint`)}
       </Text>
+      {format === 'uddf' && logCount > MAX_REIMPORTABLE_UDDF_LOG_COUNT && (
+        <Notice
+          icon="alert-outline"
+          iconColor="caution"
+          message={t('importExport.export.uddf.sizeWarning')}
+        />
+      )}
     </View>
   ));
 }

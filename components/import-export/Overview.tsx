@@ -14,6 +14,7 @@ import {
   useDeviceServices,
 } from '../common';
 import { ExportButtons } from './ExportButtons';
+import { FirstSyncNotice, useHasAllLogs } from './FirstSyncNotice';
 import { LastImportCard } from './LastImportCard';
 import { useShowError } from './use-show-error';
 import { useSpotNaming } from './use-spot-naming';
@@ -26,12 +27,7 @@ export function Overview({ fileError }: { fileError?: ImportFileError }) {
   const naming = useSpotNaming();
   const showError = useShowError();
   const readDocument = useAppStore('import', state => state.readDocument);
-  const syncRecords = useAppStore('records', state => state.syncRecords);
-  // Duplicates can be found only among the logs that the phone has.
-  const hasAllLogs = useAppStore(
-    'records',
-    state => state.lastSyncedAt !== null,
-  );
+  const hasAllLogs = useHasAllLogs();
   const logCount = useAppStore('records', state => state.records.diveLog.size);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -50,13 +46,7 @@ export function Overview({ fileError }: { fileError?: ImportFileError }) {
 
   return (
     <ScrollScreen>
-      {!hasAllLogs && (
-        <Notice
-          icon="cloud-download-outline"
-          message={t('importExport.syncIncomplete')}
-          action={{ label: t('common.retry'), onPress: syncRecords }}
-        />
-      )}
+      {!hasAllLogs && <FirstSyncNotice />}
       <Section title={t('importExport.import.title')}>
         <Text>{t('importExport.import.message')}</Text>
         <View style={styles.formats}>
@@ -85,11 +75,13 @@ export function Overview({ fileError }: { fileError?: ImportFileError }) {
       </Section>
       <LastImportCard />
       <Section title={t('importExport.export.title')} style={styles.export}>
-        <Text>
-          {logCount > 0
-            ? t('importExport.export.message', { count: logCount })
-            : t('importExport.export.empty')}
-        </Text>
+        {hasAllLogs && (
+          <Text>
+            {logCount > 0
+              ? t('importExport.export.message', { count: logCount })
+              : t('importExport.export.empty')}
+          </Text>
+        )}
         <ExportButtons />
       </Section>
     </ScrollScreen>

@@ -11,7 +11,7 @@ import {
 } from '../../stylesheets/theme';
 import { Text, useAppStore, useFormatter } from '../common';
 
-/** Every other code is worded as `invalid`. */
+/** The error codes that have a message of their own. */
 const REASON_CODES = [
   'required',
   'tooSmall',
@@ -23,6 +23,11 @@ const REASON_CODES = [
   'extraCells',
   'missingCells',
 ] as const;
+
+function getReasonCode({ code, field }: EntryError) {
+  const fallbackCode = field === 'tankL' ? 'invalidTank' : 'invalid';
+  return REASON_CODES.find(knownCode => knownCode === code) ?? fallbackCode;
+}
 
 function PreviewRow({ row, children }: PropsWithChildren<{ row: number }>) {
   const { t } = useTranslation();
@@ -84,7 +89,7 @@ export function EntryErrorRow({ error }: { error: EntryError }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { row, field, value, isDiveSkipped } = error;
-  const code = REASON_CODES.find(known => known === error.code) ?? 'invalid';
+  const code = getReasonCode(error);
   const valueOutcome = code === 'tooLong' ? 'shortened' : 'omitted';
 
   return (

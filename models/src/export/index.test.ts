@@ -35,7 +35,7 @@ const LOGS = {
     startPressureBar: 206.8427,
     endPressureBar: 48.263,
     oxygenPercent: 32.5,
-    gear: 'Torch; reel',
+    gear: 'Torch; reel ?>',
     buddy: '=A1 & <b>',
     notes: '"연산호", 🐢\n\n  ]]> second paragraph',
     speciesIds: ['green-turtle', 'clownfish'],
@@ -49,7 +49,9 @@ const LOGS = {
     weightsKg: 0,
     startPressureBar: 0,
     endPressureBar: 0,
+    depthProfile: '0:0 60:3',
   }),
+  'a tank without pressures': createLog({ tankL: 12, oxygenPercent: 32 }),
   'a withdrawn spot': createLog({ spotId: 'kr-withdrawn', countryCode: null }),
 };
 
@@ -66,7 +68,7 @@ describe.each(['uddf', 'csv'])('importing a %s export', format => {
   });
 
   it('restores any text', () => {
-    const unit = fc.constantFrom(...'a1 \'"=+-@,;<>&/\t\n한🐢');
+    const unit = fc.constantFrom(...'a1 \'"=+-@,;<>?&/\t\n한🐢');
     fc.assert(
       fc.property(fc.string({ unit }), text =>
         expectRoundTrip(
@@ -74,6 +76,7 @@ describe.each(['uddf', 'csv'])('importing a %s export', format => {
             notes: text,
             buddy: text,
             suit: text,
+            gear: text,
             spotName: `${text}.`,
           }),
         ),
@@ -111,4 +114,18 @@ it('control characters that XML forbids are left out of UDDF', () => {
   expect(exportLog('uddf', createLog({ notes: 'a\u001Bb' }))).toContain(
     '<para>ab</para>',
   );
+});
+
+describe('UDDF has the elements that its schema requires', () => {
+  it('a buddy has a last name', () => {
+    expect(exportLog('uddf', createLog({ buddy: 'A' }))).toContain(
+      '<firstname>A</firstname><lastname></lastname>',
+    );
+  });
+
+  it('a tank has a start pressure', () => {
+    expect(exportLog('uddf', createLog({ tankL: 12 }))).toContain(
+      '<tankvolume>0.012</tankvolume><tankpressurebegin>0</tankpressurebegin>',
+    );
+  });
 });

@@ -1,9 +1,10 @@
-import { chunk } from 'es-toolkit';
+import { chunk, isNull } from 'es-toolkit';
 import {
   LITERS_PER_CUBIC_METER,
   PASCALS_PER_BAR,
   ZERO_CELSIUS_K,
 } from '../import/xml/uddf-dive';
+import { formatExtension } from '../import/xml/uddf-extension';
 import { AIR_OXYGEN_PERCENT } from '../logbook';
 import { decodeDepthProfile, type DiveLog } from '../records';
 import { DIVES_PER_CHUNK, type ExportedDive } from './exported-dive';
@@ -49,6 +50,14 @@ function formatSite({ log, lat, lon }: ExportedDive): string {
   );
 }
 
+/** The schema requires both names. A log has one text for all its buddies. */
+function formatPersonal(name: string): string {
+  return formatElement('personal', [
+    formatValue('firstname', name),
+    formatValue('lastname', ''),
+  ]);
+}
+
 function formatMix({ log: { oxygenPercent } }: ExportedDive): string {
   if (oxygenPercent === null) {
     return '';
@@ -56,19 +65,6 @@ function formatMix({ log: { oxygenPercent } }: ExportedDive): string {
   const name =
     oxygenPercent === AIR_OXYGEN_PERCENT ? 'Air' : `EAN${oxygenPercent}`;
   return formatValue('name', name) + formatValue('o2', oxygenPercent / 100);
-}
-
-/** Formats the fields for which UDDF has no element. */
-function formatExtension(log: DiveLog): string {
-  return formatElement('sumbi', [
-    formatValue('spotid', log.spotId),
-    formatValue('countrycode', log.countryCode),
-    formatValue('activity', log.activity),
-    formatValue('gear', log.gear),
-    formatValue('speciesids', log.speciesIds.join(' ') || null),
-    formatValue('createdat', log.createdAt),
-    formatValue('updatedat', log.updatedAt),
-  ]);
 }
 
 function formatSamples({ depthProfile }: DiveLog): string {
@@ -88,12 +84,26 @@ function scaleValue(value: number | null, factor: number): number | null {
   return value && value * factor;
 }
 
+function formatTank(log: DiveLog, mixLink: string): string {
+  const { tankL, startPressureBar, endPressureBar, oxygenPercent } = log;
+  if ([tankL, startPressureBar, endPressureBar, oxygenPercent].every(isNull)) {
+    return '';
+  }
+  return formatElement('tankdata', [
+    mixLink,
+    formatValue('tankvolume', scaleValue(tankL, 1 / LITERS_PER_CUBIC_METER)),
+    // The schema requires this element, and programs read 0 as not recorded.
+    formatValue('tankpressurebegin', (startPressureBar ?? 0) * PASCALS_PER_BAR),
+    formatValue('tankpressureend', scaleValue(endPressureBar, PASCALS_PER_BAR)),
+  ]);
+}
+
 function formatDive(dive: ExportedDive, definitions: Definitions): string {
   const { log, diveNumber } = dive;
   const waterTempK =
     log.waterTempC === null ? null : log.waterTempC + ZERO_CELSIUS_K;
   const sections = [
-    formatElement('applicationdata', [formatExtension(log)]),
+    formatExtension(log),
     formatElement('informationbeforedive', [
       definitions.sites.formatLink(dive),
       definitions.buddies.formatLink(dive),
@@ -104,21 +114,7 @@ function formatDive(dive: ExportedDive, definitions: Definitions): string {
         definitions.suits.formatLink(dive),
       ]),
     ]),
-    formatElement('tankdata', [
-      definitions.mixes.formatLink(dive),
-      formatValue(
-        'tankvolume',
-        scaleValue(log.tankL, 1 / LITERS_PER_CUBIC_METER),
-      ),
-      formatValue(
-        'tankpressurebegin',
-        scaleValue(log.startPressureBar, PASCALS_PER_BAR),
-      ),
-      formatValue(
-        'tankpressureend',
-        scaleValue(log.endPressureBar, PASCALS_PER_BAR),
-      ),
-    ]),
+    formatTank(log, definitions.mixes.formatLink(dive)),
     formatSamples(log),
     formatElement('informationafterdive', [
       formatValue('greatestdepth', log.maxDepthM),
@@ -144,18 +140,21 @@ export function* writeUddf(dives: readonly ExportedDive[]): Generator<string> {
       formatValue('name', log.suit),
     ),
     buddies: createDefinitions(dives, 'buddy', ({ log }) =>
-      formatElement('personal', [formatValue('firstname', log.buddy)]),
+      log.buddy ? formatPersonal(log.buddy) : '',
     ),
   };
   const owner = formatElement(
     'owner',
-    ['<personal/>', formatElement('equipment', definitions.suits.elements)],
+    [
+      formatPersonal(''),
+      formatElement('equipment', definitions.suits.elements),
+    ],
     'owner',
   );
 
   yield [
     '<?xml version="1.0" encoding="UTF-8"?>\n',
-    '<uddf xmlns="http://www.streit.cc/uddf/3.2/" version="3.2.1">\n',
+    '<uddf xmlns="http://www.streit.cc/uddf/3.2/" version="3.2.3">\n',
     formatElement('generator', [
       formatValue('name', 'Sumbi'),
       formatValue('type', 'logbook'),

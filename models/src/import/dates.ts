@@ -13,25 +13,27 @@ export interface ParsedDate {
 }
 
 const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_HALF_DAY = 12 * 60;
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
   ' ',
 );
 const MONTH_NAME_PATTERN = new RegExp(`(${MONTH_NAMES.join('|')})[a-z]*`);
 const WEEKDAY_PATTERN =
-  /\(\D{1,3}\)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*|.요일|.曜日|星期./;
+  /\(\D{1,3}\)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*|.요일|.曜日|星期.|周./;
 const DATE_PATTERN =
-  /^(\d{1,4})[-/., 年년]+(\d{1,2})[-/., 月월]+(\d{1,4})(?![\d:])[.,日일]?(.*)$/;
+  /^(\d{1,4})[-/., 年년]+(\d{1,2})[-/., 月월]+(\d{1,4})(?![\d:])[.,日号일]?(.*)$/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})(?!\d)(.*)$/;
 const SERIAL_DATE_PATTERN = /^\d{5}([.,]\d+)?$/;
+const SERIAL_TIME_PATTERN = /^0[.,]\d+$/;
 /** Day 0 of spreadsheet serial dates. */
 const SERIAL_EPOCH = '1899-12-30T00:00';
 /** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT_YEAR = 50;
 
 const ISO_DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(:\d\d)?$/;
-const AM_PATTERN = /a\.?m\.?|오전|午前|上午/;
-const PM_PATTERN = /p\.?m\.?|오후|午後|下午|晚上/;
+const AM_PATTERN = /a\.?m\.?|오전|午前|上午|早上|中午(?=11)/;
+const PM_PATTERN = /p\.?m\.?|오후|午後|下午|晚上|中午(?!11)/;
 const UTC_OFFSET_PATTERN = /(z|utc|gmt)?([+-]\d{1,2}(:?\d{2})?)?$/;
 const TIME_PATTERNS = [
   /^(\d{1,2}):(\d{1,2})(?::\d{1,2}(?:[.,]\d+)?)?$/,
@@ -44,6 +46,12 @@ function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
+/** A spreadsheet saves a date or time without a cell format as a number of days. */
+function convertSerialNumber(text: string): string {
+  const dayCount = Number(text.replace(',', '.'));
+  return addMinutes(SERIAL_EPOCH, Math.round(dayCount * MINUTES_PER_DAY));
+}
+
 export function parseDate(text: string): ParsedDate | undefined {
   const normalizedText = text
     .normalize('NFKC')
@@ -52,10 +60,7 @@ export function parseDate(text: string): ParsedDate | undefined {
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .trim();
   if (SERIAL_DATE_PATTERN.test(normalizedText)) {
-    const dayCount = Number(normalizedText.replace(',', '.'));
-    return parseDate(
-      addMinutes(SERIAL_EPOCH, Math.round(dayCount * MINUTES_PER_DAY)),
-    );
+    return parseDate(convertSerialNumber(normalizedText));
   }
 
   const monthNameIndex = normalizedText.search(MONTH_NAME_PATTERN);
@@ -74,7 +79,7 @@ export function parseDate(text: string): ParsedDate | undefined {
     parts: match.slice(1, 4),
     timeText: match[4]!.trim().replace(/^t/, ''),
   };
-  if (date.parts[0]!.length === 4) {
+  if (/^(\d{4}|\d+ ?[年년])/.test(numericText)) {
     return { ...date, order: 'YMD' };
   }
   if (monthNameIndex >= 0) {
@@ -106,14 +111,18 @@ export function convertDate(
 }
 
 /** Returns "HH:mm" as written: seconds and a UTC offset are ignored. */
-function parseTime(text: string): string | undefined {
+export function parseTime(text: string): string | undefined {
   const normalizedText = text.normalize('NFKC').toLowerCase();
+  if (SERIAL_TIME_PATTERN.test(normalizedText)) {
+    return convertSerialNumber(normalizedText).slice(-'HH:mm'.length);
+  }
   const isAm = AM_PATTERN.test(normalizedText);
   const isPm = PM_PATTERN.test(normalizedText);
   const digits = normalizedText
     .replace(AM_PATTERN, '')
     .replace(PM_PATTERN, '')
     .replace(/\s/g, '')
+    .replace(/[半반]$/, '30')
     .replace(UTC_OFFSET_PATTERN, '');
   const isWholeHour = (isAm || isPm) && /^\d{1,2}$/.test(digits);
   const [, hourText, minuteText = '0'] = isWholeHour
@@ -127,13 +136,13 @@ function parseTime(text: string): string | undefined {
     : undefined;
 }
 
-/** A dive can pass midnight. Returns NaN if either time is unreadable. */
+/** A dive can pass midnight, or 12:59 on a 12-hour clock. Returns NaN if either time is unreadable. */
 export function getElapsedMin(startText: string, endText: string): number {
   const [startMin = NaN, endMin = NaN] = [startText, endText].map(text => {
     const [hour, minute] = parseTime(text)?.split(':') ?? [];
     return Number(hour) * 60 + Number(minute);
   });
-  return (endMin - startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return (endMin - startMin + MINUTES_PER_DAY) % MINUTES_PER_HALF_DAY;
 }
 
 /**

@@ -40,7 +40,12 @@ const diveFieldsSchema = z
 
 type DiveField = keyof DiveFields;
 
-const REQUIRED_FIELDS: DiveField[] = ['dateTime', 'maxDepthM', 'durationMin'];
+const REQUIRED_FIELDS: DiveField[] = [
+  'dateTime',
+  'activity',
+  'maxDepthM',
+  'durationMin',
+];
 
 const MAX_TEXT_LENGTHS: Partial<Record<DiveField, number>> = {
   suit: MAX_NAME_LENGTH,
@@ -116,6 +121,11 @@ export function createPosition(lat = NaN, lon = NaN): Position | undefined {
   return isInRange && (lat !== 0 || lon !== 0) ? { lat, lon } : undefined;
 }
 
+/** Keeps NaN, so that an unreadable value is reported. */
+export function omitZero(value: number | undefined): number | undefined {
+  return value === 0 ? undefined : value;
+}
+
 /** Rounds to whole minutes. A free dive of a few seconds counts as one minute. */
 export function roundDurationMin(durationMin: number): number {
   return durationMin > 0 ? Math.max(1, Math.round(durationMin)) : durationMin;
@@ -123,14 +133,14 @@ export function roundDurationMin(durationMin: number): number {
 
 /** Ignores a value that a spreadsheet has reformatted: the dive then gets a new one. */
 export function parseIdentity(
-  texts: Partial<Record<keyof ExportedIdentity, string>>,
+  values: Partial<Record<keyof ExportedIdentity, unknown>>,
 ): ExportedIdentity {
   const { shape } = diveLogSchema;
   return {
-    spotId: shape.spotId.safeParse(texts.spotId).data,
-    countryCode: shape.countryCode.safeParse(texts.countryCode).data,
-    createdAt: shape.createdAt.safeParse(texts.createdAt).data,
-    updatedAt: shape.updatedAt.safeParse(texts.updatedAt).data,
+    spotId: shape.spotId.safeParse(values.spotId).data,
+    countryCode: shape.countryCode.safeParse(values.countryCode).data,
+    createdAt: shape.createdAt.safeParse(values.createdAt).data,
+    updatedAt: shape.updatedAt.safeParse(values.updatedAt).data,
   };
 }
 

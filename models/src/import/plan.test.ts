@@ -145,6 +145,13 @@ it.each([
   },
 );
 
+it('skipped rows are listed before omitted values', () => {
+  const { errors } = planFileImport(
+    'Date,Depth (m),Duration,Tank\n2025-03-04,18,45,large\n2025-03-05,deep,45,\n',
+  );
+  expect(errors.map(error => error.row)).toEqual([3, 2]);
+});
+
 it('an import beyond 20,000 logs is refused', () => {
   const savedLogs = createLogInputs(20_000);
   expect(() => planDives(['2025-03-04,18,45'], { savedLogs })).toThrow(

@@ -35,6 +35,7 @@ export interface ImportPlan {
   newSpots: MySpot[];
   /** `log` is the saved log that the row repeats. */
   duplicates: PlannedDive[];
+  /** Skipped rows come first, because one unreadable column gives an error in every row. */
   errors: EntryError[];
 }
 
@@ -135,6 +136,6 @@ export function* planImport(
     newDives,
     newSpots,
     duplicates,
-    errors: sortBy(relevantErrors, ['row']),
+    errors: sortBy(relevantErrors, [error => !error.isDiveSkipped, 'row']),
   };
 }

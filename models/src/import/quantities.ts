@@ -32,11 +32,17 @@ function defineImperialUnit(quantity: Quantity & Measure, spellings: string) {
   );
 }
 
+/** Includes the look-alikes "º" and "˚", as NFKC normalizes them. */
+const DEGREE_SPELLINGS = '(°|o|\u030A|deg)?';
+
 const UNITS = {
-  m: defineUnit('depth', 'm|meters?|metres?|미터|メートル|米'),
-  ft: defineImperialUnit('depth', "ft|feet|foot|'|피트|フィート|英尺"),
-  C: defineUnit('temperature', '(°|deg)?c|celsius|도|度|摄氏度'),
-  F: defineImperialUnit('temperature', '(°|deg)?f|fahrenheit|华氏度'),
+  m: defineUnit('depth', 'm|meters?|metres?|m[sf]w|미터|メートル|米'),
+  ft: defineImperialUnit('depth', "ft|feet|foot|f[sf]w|'|피트|フィート|英尺"),
+  C: defineUnit('temperature', `${DEGREE_SPELLINGS}c|celsius|도|度|摄氏度`),
+  F: defineImperialUnit(
+    'temperature',
+    `${DEGREE_SPELLINGS}f|fahrenheit|华氏度`,
+  ),
   kg: defineUnit('weight', 'kgs?|kilos?|킬로|キロ|公斤|千克'),
   lb: defineImperialUnit('weight', 'lbs?|pounds?|파운드|ポンド|磅'),
   bar: defineUnit('pressure', 'bars?|바|バール|気圧|巴'),
@@ -53,6 +59,8 @@ const UNITS = {
   ),
   s: defineUnit('duration', 's|secs?|seconds?|초|秒', value => value / 60),
   L: defineUnit('tankVolume', 'l|liters?|litres?|리터|リットル|升'),
+  // Converting cubic feet of gas needs the tank's rated pressure, which no table states.
+  cuft: defineUnit('tankVolume', 'cuft|cf|ft3|cubicfeet', () => NaN),
   '%': defineUnit('oxygen', '%'),
 };
 

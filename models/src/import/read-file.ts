@@ -1,4 +1,5 @@
-import { createCsvReader, type CsvTable } from './csv/table';
+import { createCsvReader } from './csv/reader';
+import type { CsvTable } from './csv/table';
 import { validateEntries, type ParsedLogbook } from './entry';
 import { checkFileSize, decodeChunks, type FileContent } from './file-content';
 import { ImportFileError } from './file-error';

@@ -1,7 +1,8 @@
 export const importExport = {
   title: 'Import and export',
   unknownSpot: 'Unknown spot',
-  syncIncomplete: 'Your logbook hasn’t finished downloading to this phone yet.',
+  syncIncomplete:
+    'Import and export are available once your logbook has finished downloading to this phone.',
   lastImport_one: '{{count, number}} dive imported',
   lastImport_other: '{{count, number}} dives imported',
   import: {
@@ -116,6 +117,7 @@ export const importExport = {
   },
   reasons: {
     invalid: '{{field}}: can’t be read',
+    invalidTank: 'Tank: write liters (12 L) or a name (AL80), not cubic feet',
     required: '{{field}}: missing',
     tooSmall: '{{field}}: too low',
     tooLarge: '{{field}}: too high',
@@ -158,6 +160,8 @@ export const importExport = {
     uddf: {
       action: 'Export as UDDF',
       hint: 'For other dive apps',
+      sizeWarning:
+        'With this many dives, a UDDF file can be too large to import into Sumbi again. Keep a CSV file as your backup.',
     },
     csv: {
       action: 'Export as CSV',

@@ -5,7 +5,7 @@ export const importExport: Translation<typeof english> = {
   title: 'インポートとエクスポート',
   unknownSpot: '不明なポイント',
   syncIncomplete:
-    'この端末へのログブックのダウンロードがまだ完了していません。',
+    'この端末へのログブックのダウンロードが完了すると、インポートと書き出しができます。',
   lastImport_other: '{{count, number}}本をインポート済み',
   import: {
     title: 'これまでのログを取り込む',
@@ -115,6 +115,8 @@ export const importExport: Translation<typeof english> = {
   },
   reasons: {
     invalid: '{{field}}：読み取れません',
+    invalidTank:
+      'タンク：立方フィートではなく、リットル（12 L）か名称（AL80）で記入してください',
     required: '{{field}}：値がありません',
     tooSmall: '{{field}}：値が小さすぎます',
     tooLarge: '{{field}}：値が大きすぎます',
@@ -151,6 +153,8 @@ export const importExport: Translation<typeof english> = {
     uddf: {
       action: 'UDDFで書き出す',
       hint: '他のダイビングアプリ向け',
+      sizeWarning:
+        'ログが多いため、UDDFファイルは大きすぎてSumbiに再インポートできない場合があります。バックアップにはCSVファイルを保存してください。',
     },
     csv: {
       action: 'CSVで書き出す',

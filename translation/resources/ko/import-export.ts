@@ -4,7 +4,8 @@ import type { Translation } from '../translation';
 export const importExport: Translation<typeof english> = {
   title: '가져오기 및 내보내기',
   unknownSpot: '알 수 없는 포인트',
-  syncIncomplete: '아직 이 휴대폰에 로그북을 모두 내려받지 못했습니다.',
+  syncIncomplete:
+    '이 휴대폰에 로그북을 모두 내려받으면 가져오기와 내보내기를 사용할 수 있습니다.',
   lastImport_other: '로그 {{count, number}}개를 가져왔습니다',
   import: {
     title: '예전 로그북 가져오기',
@@ -82,7 +83,7 @@ export const importExport: Translation<typeof english> = {
     coordinates: '좌표',
     lat: '위도',
     lon: '경도',
-    spotId: 'Sumbi의 포인트',
+    spotId: '숨비 포인트',
     speciesIds: '만난 생물',
     depthProfile: '수심 프로파일',
     createdAt: '작성 일시',
@@ -114,6 +115,7 @@ export const importExport: Translation<typeof english> = {
   },
   reasons: {
     invalid: '{{field}}: 읽을 수 없음',
+    invalidTank: '탱크: 입방피트 대신 리터(12 L)나 이름(AL80)으로 적어 주세요',
     required: '{{field}}: 값 없음',
     tooSmall: '{{field}}: 값이 너무 작음',
     tooLarge: '{{field}}: 값이 너무 큼',
@@ -150,6 +152,8 @@ export const importExport: Translation<typeof english> = {
     uddf: {
       action: 'UDDF로 내보내기',
       hint: '다른 다이빙 앱용',
+      sizeWarning:
+        '로그가 많아 UDDF 파일이 숨비로 다시 가져오기에 너무 클 수 있습니다. 백업은 CSV 파일로 보관하세요.',
     },
     csv: {
       action: 'CSV로 내보내기',

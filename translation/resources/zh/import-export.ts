@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const importExport: Translation<typeof english> = {
   title: '导入和导出',
   unknownSpot: '未知潜点',
-  syncIncomplete: '日志尚未全部下载到这部手机。',
+  syncIncomplete: '日志全部下载到这部手机后，即可导入和导出。',
   lastImport_other: '已导入 {{count, number}} 条日志',
   import: {
     title: '导入以前的日志',
@@ -113,6 +113,7 @@ export const importExport: Translation<typeof english> = {
   },
   reasons: {
     invalid: '{{field}}：无法读取',
+    invalidTank: '气瓶：请填写升数（12 L）或型号（AL80），而不是立方英尺',
     required: '{{field}}：缺失',
     tooSmall: '{{field}}：数值过小',
     tooLarge: '{{field}}：数值过大',
@@ -149,6 +150,8 @@ export const importExport: Translation<typeof english> = {
     uddf: {
       action: '导出为 UDDF',
       hint: '适用于其他潜水应用',
+      sizeWarning:
+        '日志较多，UDDF 文件可能过大而无法再次导入 Sumbi。请保存一份 CSV 文件作为备份。',
     },
     csv: {
       action: '导出为 CSV',

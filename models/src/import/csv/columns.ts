@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { DiveLogNumberField } from '../../records';
 import { findUnit, type Quantity } from '../quantities';
 import { FIELD_HEADERS, SUMBI_HEADERS } from './headers';
@@ -27,7 +28,7 @@ export interface CsvColumn {
   field: CsvField | null;
   /** Among the columns of one field, the lowest rank with a value supplies it. */
   rank: number;
-  /** The unit that the header states, as written. It can be one that is not supported. */
+  /** The unit that the header states, as written. */
   unitText?: string;
 }
 
@@ -52,68 +53,86 @@ const MATCHES_BY_KEY = new Map(
   ),
 );
 
-/** Splits "Max Depth (m)", "max_depth_m" and "maxDepthM" into a name and a unit. */
-function splitHeader(header: string): { name: string; unitText?: string } {
-  // Subsurface numbers its cylinders. Only the first is imported.
-  const text = header
-    .normalize('NFKC')
-    .replace('(1)', '')
-    .replace(/\((\d+)\)/, '$1');
-  const bracketedText = [...text.matchAll(BRACKETS_PATTERN)].at(-1)?.[1];
-  if (MATCHES_BY_KEY.has(createHeaderKey(text))) {
-    return { name: text };
-  }
-  if (bracketedText) {
-    return {
-      name: text.replace(BRACKETS_PATTERN, ''),
-      unitText: bracketedText,
-    };
-  }
-  const [, name, lastWord] =
-    /^(.+?)(?: in)?[\s_/,]+([^\s_/,]+)$/.exec(
-      text.replace(/([a-z])([A-Z°])/g, '$1 $2'),
-    ) ?? [];
-  return name && lastWord && findUnit(lastWord)
-    ? { name, unitText: lastWord }
-    : { name: text };
-}
-
 /** No header is longer, and matching a cell of notes would be slow. */
 const MAX_HEADER_LENGTH = 80;
 
-function createColumn(header: string, index: number): CsvColumn {
-  const { name, unitText } = splitHeader(header.slice(0, MAX_HEADER_LENGTH));
-  const { field = null, rank = 0 } =
-    MATCHES_BY_KEY.get(createHeaderKey(name)) ?? {};
-  const isDuration =
-    field === 'time' && findUnit(unitText ?? '', 'duration') === 'min';
-  return {
-    index,
-    header,
-    field: isDuration ? 'durationMin' : field,
-    rank,
-    unitText,
-  };
+interface HeaderParts {
+  name: string;
+  /** Text in brackets that is not a unit. */
+  qualifier?: string;
+  unitText?: string;
 }
 
-/** Detects a column such as "Temp (air)" or "Visibility (1-5)". Subsurface's visibility is a rating too. */
-function hasOtherMeaning(column: CsvColumn, isSubsurface: boolean): boolean {
-  return column.unitText
-    ? getColumnQuantity(column) !== undefined && !getColumnUnit(column)
-    : isSubsurface && column.field === 'visibilityM';
+function findMatch(text: string) {
+  return MATCHES_BY_KEY.get(createHeaderKey(text));
+}
+
+/** Splits headers such as "Depth (max) (m)", "max_depth_m" and "maxDepthM". */
+function splitHeader(header: string): HeaderParts {
+  // Subsurface numbers its cylinders. Only the first is imported.
+  const text = header.normalize('NFKC').replace('(1)', '');
+  if (findMatch(text)) {
+    // "PSI in" has its unit in its name.
+    return { name: text, unitText: /\b(psi|bar)\b/i.exec(text)?.[0] };
+  }
+  const [unitTexts, qualifiers] = partition(
+    [...text.matchAll(BRACKETS_PATTERN)].map(match => match[1]!),
+    part => findUnit(part) !== undefined,
+  );
+  const qualifier = qualifiers.join(' ');
+  const words = text.replace(BRACKETS_PATTERN, '').trim();
+  const [, name, lastWord] =
+    /^(.+?)(?: in)?[\s_/,]+([^\s_/,]+)$/.exec(
+      words.replace(/([a-z])([A-Z°])/g, '$1 $2'),
+    ) ?? [];
+  return name && lastWord && unitTexts.length === 0 && findUnit(lastWord)
+    ? { name, qualifier, unitText: lastWord }
+    : { name: words, qualifier, unitText: unitTexts.at(-1) };
+}
+
+function createColumn(header: string, index: number): CsvColumn {
+  const {
+    name,
+    qualifier = '',
+    unitText,
+  } = splitHeader(header.slice(0, MAX_HEADER_LENGTH));
+  const fullMatch = findMatch(name + qualifier) ?? findMatch(qualifier + name);
+  const { field = null, rank = 0 } = fullMatch ?? findMatch(name) ?? {};
+  const column = { index, header, field, rank, unitText };
+  if (field === 'time' && findUnit(unitText ?? '', 'duration') === 'min') {
+    return { ...column, field: fullMatch ? 'durationMin' : null };
+  }
+  // "Temp (air)" and "Visibility (1-5)" are other measurements.
+  const hasOtherMeaning =
+    getColumnQuantity(column) &&
+    (!fullMatch || (unitText && !getColumnUnit(column)));
+  return hasOtherMeaning ? { ...column, field: null } : column;
 }
 
 export function createColumns(headers: string[]): CsvColumn[] {
   const isSubsurface = headers.some(header =>
     /^maxdepth \[/i.test(header.normalize('NFKC')),
   );
+  // Subsurface's visibility is a rating from 1 to 5.
   return headers
     .map(createColumn)
     .map(column =>
-      hasOtherMeaning(column, isSubsurface)
+      isSubsurface && column.field === 'visibilityM' && !column.unitText
         ? { ...column, field: null }
         : column,
     );
+}
+
+export function countKnownHeaders(headers: string[]): number {
+  return createColumns(headers).filter(column => column.field).length;
+}
+
+/** `headers` is separated by "|". */
+export function hasHeader({ header }: CsvColumn, headers: string): boolean {
+  return headers
+    .split('|')
+    .map(createHeaderKey)
+    .includes(createHeaderKey(header));
 }
 
 export function getColumnQuantity({ field }: CsvColumn): Quantity | undefined {

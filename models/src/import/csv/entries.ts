@@ -12,7 +12,7 @@ import {
   type EntryError,
   type ParsedLogbook,
 } from '../entry';
-import { parseDurationMin, parseQuantity } from '../quantities';
+import { parseDurationMin, parseQuantity, type Unit } from '../quantities';
 import { mapInSteps, scaleProgress, type Task } from '../task';
 import {
   FIELD_QUANTITIES,
@@ -28,31 +28,57 @@ import type { CsvRow, CsvTable } from './table';
 
 const NO_VALUE_PATTERN = /^([-–—?]+|n\/?a)$/i;
 
+/** The fields that join the text of all their columns. */
+const TEXT_SEPARATORS: Partial<Record<CsvField, string>> = {
+  notes: '\n',
+  buddy: ', ',
+  gear: ', ',
+};
+
+/** Scuba is tested first, because Korean calls it 스킨스쿠버 ("skin scuba"). */
+const ACTIVITY_PATTERNS: [Activity, RegExp][] = [
+  ['scuba', /scuba|스쿠버|ス(キュ|ク)ーバ|水肺/i],
+  ['snorkel', /s(ch)?nor(k|ch)el|스노[클쿨]|(シュ|ス)ノーケ|浮潜/i],
+  [
+    'skin',
+    /skin|free(.?div|$)|apn[eoé]|스킨|프리( ?다이|$)|スキン|フリー(ダイ|$)|素潜|自由潜/i,
+  ],
+];
+
+const AIR_PATTERN = /^(air|luft|공기|에어|空気|エアー?|空气)$/i;
+const NITROX_PATTERN = /eanx?|nitrox|nx|나이트록스|ナイトロックス|高氧/i;
+const TANK_MATERIAL_PATTERN =
+  /steel|alu(mini?um)?|스틸|알루미늄|スチール|アルミ|[钢铝]瓶?/i;
+/** A tank size of this value or more without a unit is in cubic feet, as "80" is for an AL80. */
+const MIN_TANK_SIZE_CUFT = 40;
+
 function parseActivity(text = ''): Activity {
-  if (/snorkel|스노[클쿨]|(シュ|ス)ノーケ|浮潜/i.test(text)) {
-    return 'snorkel';
-  }
-  return /skin|free|apn[eo]|스킨|프리|スキン|フリー|素潜|自由潜/i.test(text)
-    ? 'skin'
-    : 'scuba';
+  const match = ACTIVITY_PATTERNS.find(([, pattern]) => pattern.test(text));
+  return match?.[0] ?? 'scuba';
 }
 
-/** Parses "32", "32%", "0.32", "EAN32" and "Air". */
+/** Parses "32", "32%", "0.32", "EAN32" and "Air". "1" gives NaN, because it can mean "yes" or 100%. */
 function parseOxygenPercent(text: string): number {
-  if (/^(air|공기|空気|エアー?|空气)$/i.test(text)) {
+  if (AIR_PATTERN.test(text)) {
     return AIR_OXYGEN_PERCENT;
   }
-  const numberText = text.replace(/^(eanx?|nitrox|nx)\s*/i, '');
+  const numberText = text.replace(NITROX_PATTERN, '').trim();
   const value = parseQuantity(numberText, 'oxygen', '%');
+  if (value === 1) {
+    return NaN;
+  }
   return value < 1 ? round(value * 100, 4) : value;
 }
 
-/** A size in cubic feet gives NaN, because converting it needs the tank's rated pressure. */
-function parseTankL(text: string, isInLiters: boolean): number {
+function parseTankL(text: string, columnUnit: Unit | undefined): number {
   const name = text.replace(/\s/g, '').toUpperCase();
+  const sizeText = text.replace(TANK_MATERIAL_PATTERN, '').trim();
+  const isCubicFeet =
+    parseQuantity(sizeText, 'tankVolume', 'L') >= MIN_TANK_SIZE_CUFT;
+  const defaultUnit = columnUnit ?? (isCubicFeet ? 'cuft' : 'L');
   return (
     TANK_PRESETS.find(preset => preset.name === name)?.tankL ??
-    parseQuantity(text, 'tankVolume', isInLiters ? 'L' : undefined)
+    parseQuantity(sizeText, 'tankVolume', defaultUnit)
   );
 }
 
@@ -70,7 +96,7 @@ function createNumberParser(
       return parseOxygenPercent;
     case 'tankVolume':
       return text =>
-        parseTankL(text, column.unitText ? unit === 'L' : !isImperial);
+        parseTankL(text, unit ?? (isImperial ? 'cuft' : undefined));
     case 'duration':
       return text =>
         roundDurationMin(
@@ -95,7 +121,7 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
     return { ...column, parseNumber: parseNumber && memoize(parseNumber) };
   });
 
-  /** A field takes the first value among its columns. Notes take all of them. */
+  /** A field takes the first value among its columns, unless it is in `TEXT_SEPARATORS`. */
   function readCells(cells: string[]) {
     const texts: Partial<Record<CsvField, string>> = {};
     const numbers: Partial<Record<CsvField, number>> = {};
@@ -108,8 +134,8 @@ function createRowParser(table: CsvTable, answers: CsvAnswers) {
       if (texts[field] === undefined) {
         texts[field] = text;
         numbers[field] = parseNumber?.(text);
-      } else if (field === 'notes') {
-        texts.notes += `\n${text}`;
+      } else if (TEXT_SEPARATORS[field]) {
+        texts[field] += TEXT_SEPARATORS[field] + text;
       }
     }
     return { texts, numbers };

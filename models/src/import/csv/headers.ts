@@ -11,7 +11,8 @@ export const FIELD_HEADERS = {
     'site|dive site|site name|spot|dive spot|spot name|point|포인트|다이빙 포인트|포인트명|ポイント|ポイント名|ダイビングポイント|潜点|潜水点|潜点名称',
   location:
     'location|place|region|area|장소|지역|위치|場所|潜水地|エリア|地点|潜水地点|地区',
-  country: 'country|country or region|country code|국가|나라|国|国名|国家',
+  country:
+    'country|country or region|country code|site country|국가|국가 지역|나라|国|国名|国 地域|国家|国家 地区',
   maxDepthM:
     'max depth|maximum depth|depth max|greatest depth|depth|최대 수심|최고 수심|수심|最大水深|最大深度|水深|深度',
   avgDepthM:
@@ -32,15 +33,21 @@ export const FIELD_HEADERS = {
   tankL:
     'tank volume|tank size|cylinder size|cylinder volume|tank|cylinder|탱크|탱크 용량|공기통|タンク|タンク容量|气瓶|气瓶容量',
   startPressureBar:
-    'start pressure|pressure start|pressure in|air in|시작 압력|입수 압력|시작 잔압|開始圧|開始圧力|開始残圧|起始压力|开始压力|初始压力|起始气压',
+    'start pressure|starting pressure|pressure start|pressure in|air in|start air|psi in|start psi|bar in|start bar|시작 압력|시작압|입수 압력|시작 잔압|開始圧|開始圧力|開始残圧|起始压力|开始压力|初始压力|起始气压|开始气压|初始气压|入水气压',
   endPressureBar:
-    'end pressure|pressure end|pressure out|air out|종료 압력|출수 압력|종료 잔압|잔압|終了圧|終了圧力|終了残圧|残圧|结束压力|结束气压|残压',
+    'end pressure|ending pressure|pressure end|pressure out|air out|end air|psi out|end psi|bar out|end bar|종료 압력|종료압|출수 압력|종료 잔압|잔압|終了圧|終了圧力|終了残圧|残圧|结束压力|结束气压|出水气压|残压',
   oxygenPercent:
     'o2|oxygen|oxygen percent|nitrox|gas|산소|산소 농도|기체|酸素|酸素濃度|ガス|氧气|氧浓度|含氧量|气体',
   gear: 'gear|equipment|장비|器材|装备',
   coordinates: 'gps|coordinates|position|좌표|座標|坐标',
   lat: 'latitude|lat|위도|緯度|纬度',
   lon: 'longitude|lon|lng|long|경도|経度|经度',
+};
+
+/** These headers are also used for durations, pressures and entry types, so the cells decide. */
+export const AMBIGUOUS_TIME_HEADERS = {
+  time: 'dive time|in|entry|start|다이빙 시간|잠수 시간|입수|潜水時間|エントリー|潜水时间|入水',
+  endTime: 'out|exit|end|출수|エキジット|出水',
 };
 
 /** The columns that only Sumbi's own export has. */

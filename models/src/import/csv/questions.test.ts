@@ -105,6 +105,21 @@ describe('durations', () => {
       { options },
     ]);
   });
+
+  it.each([
+    ['a header in minutes', 'Duration (min)', ['0:43', '1:05']],
+    ['a total of many hours', 'Duration', ['0:43', '1:05', '12:30']],
+    ['values from 3 to 10', 'Duration', ['08:20:00', '09:10:00']],
+  ])('clock durations with %s are ambiguous', (_description, header, cells) => {
+    expect(listQuestions(createTable(header, cells))).toMatchObject([
+      { options: ['h', 'min'] },
+    ]);
+  });
+
+  it('times of day under "Dive time" are not durations', () => {
+    const { table } = readFile(createTable('Dive time', ['11:30', '14:05']));
+    expect(listMissingFields(table)).toEqual(['durationMin']);
+  });
 });
 
 it('required fields with unknown headers are missing', () => {

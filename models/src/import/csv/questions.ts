@@ -1,4 +1,4 @@
-import { compact, intersection, uniq } from 'es-toolkit';
+import { compact, intersection, medianBy, uniq } from 'es-toolkit';
 import { DIVE_LOG_RANGES } from '../../records';
 import { convertDate, DATE_ORDERS, parseDate, type DateOrder } from '../dates';
 import {
@@ -20,7 +20,7 @@ import type { CsvTable } from './table';
 const REQUIRED_FIELDS: CsvField[] = ['date', 'maxDepthM', 'durationMin'];
 const MAX_DURATION_MIN = DIVE_LOG_RANGES.durationMin.max;
 const MAX_DURATION_H = MAX_DURATION_MIN / 60;
-/** Durations that are all below this value can be hours. */
+/** Durations below this value can be hours. */
 const MIN_TYPICAL_DURATION_MIN = 3;
 
 const UNIT_OPTIONS = {
@@ -145,13 +145,15 @@ function createClockQuestion(
   const topic = partCount === 2 ? 'twoPartDuration' : 'threePartDuration';
   const example = cells[0].text;
   const headerUnit = getColumnUnit(cells[0].column);
-  if (
-    cells.some(({ parts }) => parts[0]! > MAX_DURATION_H) ||
-    (partCount === 2 && headerUnit === 'min')
-  ) {
+  // The median ignores a row of totals and a mistyped cell.
+  const typicalValue = medianBy(cells, ({ parts }) => parts[0]!);
+  const isShort = typicalValue < MIN_TYPICAL_DURATION_MIN;
+  // A spreadsheet shows the difference of two times as "0:43", also under a header in minutes.
+  if (typicalValue > MAX_DURATION_H || (headerUnit === 'min' && !isShort)) {
     return { topic, options: ['min'], example };
   }
-  const isInHours = headerUnit === 'h' || (partCount === 3 && !headerUnit);
+  const isInHours =
+    headerUnit === 'h' || (partCount === 3 && !headerUnit && isShort);
   return { topic, options: isInHours ? ['h'] : ['h', 'min'], example };
 }
 

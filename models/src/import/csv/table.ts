@@ -1,20 +1,24 @@
 import { compact, maxBy } from 'es-toolkit';
-import Papa from 'papaparse';
-import { parseDate } from '../dates';
-import { checkEntryCount } from '../entry';
+import { parseDate, parseTime } from '../dates';
 import { ImportFileError } from '../file-error';
 import { findUnit } from '../quantities';
-import { createColumns, type CsvColumn, type CsvField } from './columns';
+import {
+  countKnownHeaders,
+  createColumns,
+  hasHeader,
+  type CsvColumn,
+  type CsvField,
+} from './columns';
+import { AMBIGUOUS_TIME_HEADERS } from './headers';
 
-/** A delimiter with a space is needed for quoted cells, whose quote must follow it directly. */
-const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
-const MAX_TITLE_ROW_COUNT = 20;
+export const MAX_TITLE_ROW_COUNT = 20;
 /** A date, a depth and a duration. */
 const MIN_COLUMN_COUNT = 3;
-/** A longer row is the rest of the file after an unclosed quote. */
-const MAX_ROW_LENGTH = 500_000;
-/** From 4:00 to 23:59. An earlier value is more likely a duration in hours. */
-const TIME_OF_DAY_PATTERN = /^(0?[4-9]|1\d|2[0-3]):\d\d|[ap]m$/i;
+/** An earlier value is more likely a duration in hours. */
+const EARLIEST_TIME_OF_DAY = '04:00';
+const MAX_SAMPLED_CELL_COUNT = 50;
+/** A cell that means "the same as above". */
+const DITTO_PATTERN = /^(〃|″|ditto|상동|同上)$/i;
 
 export interface CsvRow {
   /** The row number that a spreadsheet shows. */
@@ -30,34 +34,23 @@ export interface CsvTable {
   isTerminated: boolean;
 }
 
-/** Keeps a final CR, because the next chunk can start with its LF. */
-function normalizeLineBreaks(text: string): string {
-  return text.replace(/\r\n|\r(?!$)/g, '\n');
-}
-
-function countKnownHeaders(cells: string[]): number {
-  return createColumns(cells).filter(column => column.field).length;
-}
-
-/** Selects the delimiter that gives the most cells in rows of equal length. */
-function detectDelimiter(text: string): string {
-  return maxBy(DELIMITERS, delimiter => {
-    const rows = Papa.parse<string[]>(normalizeLineBreaks(text), {
-      delimiter,
-      newline: '\n',
-      preview: MAX_TITLE_ROW_COUNT,
-    }).data.filter(cells => cells.length > 1);
-    const header = maxBy(rows, countKnownHeaders) ?? [];
-    const fullRows = rows.filter(cells => cells.length === header.length);
-    // Known headers decide, because decimal commas can outnumber the delimiters.
-    return (
-      countKnownHeaders(header) * text.length + fullRows.length * header.length
-    );
-  })!;
-}
-
 function isDataRow({ cells }: CsvRow): boolean {
   return compact(cells).length >= MIN_COLUMN_COUNT && cells.some(parseDate);
+}
+
+function isUnitCell(cell: string): boolean {
+  return findUnit(cell.replace(/[()[\]（）]/g, '')) !== undefined;
+}
+
+/** Detects a row of units (",,m,min") or of the parts of merged headers (",,Avg,Max"). */
+function isSubheaderRow({ cells }: CsvRow, headers: string[]): boolean {
+  return (
+    !cells.some(cell => /^\p{N}/u.test(cell)) &&
+    cells.some(
+      (cell, index) =>
+        isUnitCell(cell) || (cell && cells[index - 1] && !headers[index]),
+    )
+  );
 }
 
 /** Returns the headers, which are blank if the file has none, and the rows below them. */
@@ -78,129 +71,101 @@ function splitAtHeader(rows: CsvRow[]): { headers: string[]; rows: CsvRow[] } {
     );
   }
   const dataIndex = rows.indexOf(firstDataRow);
+  const hasSubheaders =
+    dataIndex > 1 && rows[dataIndex - 1]!.cells.some(isUnitCell);
+  const headerIndex = dataIndex - (hasSubheaders ? 2 : 1);
   return {
     headers: firstDataRow.cells.map(
-      (_cell, index) => rows[dataIndex - 1]?.cells[index] ?? '',
+      (_cell, index) => rows[headerIndex]?.cells[index] ?? '',
     ),
-    rows: rows.slice(dataIndex),
+    rows: rows.slice(headerIndex + 1),
   };
 }
 
-/** Returns the units of a row such as ",,m,min", or undefined for any other row. */
-function readUnitRow(row: CsvRow | undefined): string[] | undefined {
-  const unitTexts = row?.cells.map(cell => cell.replace(/[()[\]]/g, ''));
-  return unitTexts?.some(text => findUnit(text)) && !unitTexts.some(parseDate)
-    ? unitTexts
-    : undefined;
-}
-
-/** "Dive time" is the start time if it holds times of day and another column has the duration. */
-function findStartTimeColumn({
-  columns,
-  rows,
-}: CsvTable): CsvColumn | undefined {
-  const durationColumns = columns.filter(
-    ({ field }) => field === 'durationMin',
-  );
-  if (
-    durationColumns.length < 2 ||
-    columns.some(({ field }) => field === 'time')
-  ) {
-    return undefined;
-  }
-  return durationColumns.find(({ index, unitText }) => {
-    const texts = compact(rows.map(({ cells }) => cells[index]));
-    return (
-      !unitText &&
-      texts.length > 0 &&
-      texts.every(text => TIME_OF_DAY_PATTERN.test(text))
+/** Joins "Depth," and "Avg,Max" to "Depth (Avg),Depth (Max)". A merged cell is saved in its first column. */
+function joinHeaders(headers: string[], subheaders: string[]): string[] {
+  const length = Math.max(headers.length, subheaders.length);
+  return Array.from({ length }, (_item, index) => {
+    const subheader = subheaders[index]?.replace(
+      /[([（]?([^()[\]（）]+)[)\]）]?/g,
+      (_part, text) => ` (${text.trim()})`,
     );
+    if (!subheader) {
+      return headers[index] ?? '';
+    }
+    const header = headers.slice(0, index + 1).findLast(Boolean) ?? '';
+    return header + subheader;
   });
 }
 
-function createTable(allRows: CsvRow[], isTerminated: boolean): CsvTable {
-  const { headers, rows } = splitAtHeader(allRows);
-  const unitTexts = readUnitRow(rows[0]);
-  const dataRows = unitTexts ? rows.slice(1) : rows;
-  if (dataRows.length === 0) {
+function resolveDittoCells(rows: CsvRow[]): CsvRow[] {
+  let previousCells: string[] = [];
+  return rows.map(({ row, cells }) => {
+    previousCells = cells.map((cell, index) =>
+      DITTO_PATTERN.test(cell) ? previousCells[index] ?? cell : cell,
+    );
+    return { row, cells: previousCells };
+  });
+}
+
+/** A bare number is excluded, because it can be a pressure or a duration. */
+function isTimeOfDay(text: string): boolean {
+  return (
+    /[^\d.,]/.test(text) && (parseTime(text) ?? '') >= EARLIEST_TIME_OF_DAY
+  );
+}
+
+function hasTimesOfDay({ rows }: CsvTable, { index }: CsvColumn): boolean {
+  const texts = compact(rows.map(({ cells }) => cells[index])).slice(
+    0,
+    MAX_SAMPLED_CELL_COUNT,
+  );
+  return texts.filter(isTimeOfDay).length > texts.length / 2;
+}
+
+/** Maps a column such as "In" or "Dive time" to `field`, unless a column of that field has times of day. */
+function detectTimeColumn(
+  table: CsvTable,
+  field: keyof typeof AMBIGUOUS_TIME_HEADERS,
+): CsvTable {
+  const columns = table.columns.filter(column => hasTimesOfDay(table, column));
+  const timeColumn = columns.find(column =>
+    hasHeader(column, AMBIGUOUS_TIME_HEADERS[field]),
+  );
+  return timeColumn && !columns.some(column => column.field === field)
+    ? mapColumn(table, timeColumn.index, field)
+    : table;
+}
+
+export function createTable(
+  allRows: CsvRow[],
+  isTerminated: boolean,
+): CsvTable {
+  let { headers, rows } = splitAtHeader(allRows);
+  if (rows[0] && isSubheaderRow(rows[0], headers)) {
+    headers = joinHeaders(headers, rows[0].cells);
+    rows = rows.slice(1);
+  }
+  if (rows.length === 0) {
     throw new ImportFileError('noDives', 'The table has no data rows.');
   }
   const table = {
-    columns: createColumns(headers).map(column => ({
-      ...column,
-      unitText: column.unitText ?? (unitTexts?.[column.index] || undefined),
-    })),
-    rows: dataRows,
+    columns: createColumns(headers),
+    rows: resolveDittoCells(rows),
     isTerminated,
   };
-  const timeColumn = findStartTimeColumn(table);
-  return timeColumn ? mapColumn(table, timeColumn.index, 'time') : table;
+  return detectTimeColumn(detectTimeColumn(table, 'time'), 'endTime');
 }
 
-/** Applies the user's choice, which takes precedence over the other columns of `field`. */
+/** The column at `index` takes precedence over the other columns of `field`. */
 export function mapColumn(
   table: CsvTable,
   index: number,
   field: CsvField | null,
 ): CsvTable {
+  const rank = Math.min(...table.columns.map(column => column.rank)) - 1;
   const columns = table.columns.map(column =>
-    column.index === index ? { ...column, field, rank: -1 } : column,
+    column.index === index ? { ...column, field, rank } : column,
   );
   return { ...table, columns };
-}
-
-export function createCsvReader(firstText: string) {
-  const delimiter = detectDelimiter(firstText);
-  const rows: CsvRow[] = [];
-  let rowCount = 0;
-  /** The text after the last complete row. */
-  let pendingText = '';
-
-  function createQuoteError(): ImportFileError {
-    return new ImportFileError(
-      'malformed',
-      `Row ${rowCount + 1} has an unclosed or misplaced quote.`,
-      rowCount + 1,
-    );
-  }
-
-  function addRow({ data, errors }: Papa.ParseStepResult<string[]>): void {
-    if (errors.length > 0) {
-      throw createQuoteError();
-    }
-    rowCount++;
-    const cells = data.map(cell => cell.trim());
-    if (cells.some(Boolean)) {
-      checkEntryCount(rows.push({ row: rowCount, cells }));
-    }
-  }
-
-  function writeText(chunk: string): void {
-    const text = normalizeLineBreaks(pendingText + chunk);
-    const results: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      step: result => results.push(result),
-    });
-    // The last row can continue in the next chunk.
-    results.pop();
-    results.forEach(addRow);
-    pendingText = text.slice(results.at(-1)?.meta.cursor);
-    if (pendingText.length > MAX_ROW_LENGTH) {
-      throw createQuoteError();
-    }
-  }
-
-  return {
-    writeText,
-    finishTable(): CsvTable {
-      const isTerminated = /^$|\r$/.test(pendingText);
-      writeText('\n');
-      if (pendingText) {
-        throw createQuoteError();
-      }
-      return createTable(rows, isTerminated);
-    },
-  };
 }

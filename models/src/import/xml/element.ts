@@ -1,7 +1,7 @@
 import { cleanText, type DiveEntry } from '../entry';
 
 export interface XmlElement {
-  /** In lower case, without a namespace prefix. */
+  /** In lower case, without a namespace prefix. A processing instruction's name is "?" and its target. */
   name: string;
   attributes: Record<string, string | undefined>;
   children: XmlElement[];

@@ -58,6 +58,16 @@ export function createXmlReader() {
   parser.on('text', appendText);
   parser.on('cdata', appendText);
 
+  parser.on('processinginstruction', ({ target, body }) => {
+    openElements.at(-1)?.children.push({
+      name: `?${target}`,
+      attributes: {},
+      children: [],
+      text: body,
+      line: parser.line,
+    });
+  });
+
   parser.on('closetag', () => {
     const element = openElements.pop();
     if (element && openElements.length === 0) {

@@ -74,6 +74,32 @@ it('pressures and temperature that only the samples have are read', () => {
   });
 });
 
+it('the tank is the one in use at the deepest point', () => {
+  const logbook = createLogbook(
+    `<cylinder size='7.0 l' o2='80.0%'/><cylinder size='24.0 l' o2='28.0%'/>`,
+    `<event time='1:00 min' name='gaschange' cylinder='1'/>
+     <event time='50:00 min' name='gaschange' cylinder='0'/>
+     <sample time='9:00 min' depth='30 m'/><sample time='51:00 min' depth='6 m'/>`,
+  );
+  expect(parseFirstDive(logbook).fields).toMatchObject({
+    tankL: 24,
+    oxygenPercent: 28,
+  });
+});
+
+it('pressures of 0 were not recorded', () => {
+  const logbook = createLogbook("<cylinder start='0.0 bar' end='0.0 bar'/>");
+  expect(parseFirstDive(logbook).fields).toMatchObject({
+    startPressureBar: null,
+    endPressureBar: null,
+  });
+});
+
+it('a separator before the first buddy is removed', () => {
+  const logbook = createLogbook('<buddy>, Buddy A</buddy>');
+  expect(parseFirstDive(logbook).fields.buddy).toBe('Buddy A');
+});
+
 it('Freedive mode is skin diving', () => {
   const logbook = createLogbook('').replace(
     '<divecomputer>',

@@ -1,9 +1,10 @@
-import { compact, isNotNil, minBy, round, sum } from 'es-toolkit';
+import { compact, isNotNil, maxBy, minBy, round, sum } from 'es-toolkit';
 import { AIR_OXYGEN_PERCENT } from '../../logbook';
 import { parseDateTime } from '../dates';
 import {
   cleanText,
   createPosition,
+  omitZero,
   type DiveEntry,
   type ImportedSite,
 } from '../entry';
@@ -64,19 +65,41 @@ function readWeightsKg(dive: XmlElement): number | undefined {
   return weights.length > 0 ? round(sum(weights), 3) : undefined;
 }
 
+/** Selects the cylinder in use at the deepest sample. A rebreather's oxygen is not its breathing gas. */
+function findMainCylinderIndex(cylinders: XmlElement[], computer: XmlElement) {
+  if (cylinders.length < 2) {
+    return 0;
+  }
+  const getTimeS = (element?: XmlElement) =>
+    parseSeconds(element?.attributes.time) ?? 0;
+  const deepestSample = maxBy(
+    listChildren(computer, 'sample'),
+    ({ attributes }) => parseValue(attributes.depth, 'm') ?? 0,
+  );
+  const gasChange = listChildren(computer, 'event').findLast(
+    event =>
+      event.attributes.name === 'gaschange' &&
+      Number(event.attributes.cylinder) in cylinders &&
+      getTimeS(event) <= getTimeS(deepestSample),
+  );
+  return gasChange
+    ? Number(gasChange.attributes.cylinder)
+    : cylinders.findIndex(({ attributes }) => attributes.use !== 'oxygen');
+}
+
 function readFields(dive: XmlElement): DiveEntry['fields'] {
   const { date, time, duration } = dive.attributes;
   // Old files have the computer's elements directly in <dive>.
   const computer = findChild(dive, 'divecomputer') ?? dive;
   const depth = findChild(computer, 'depth')?.attributes;
   const samples = listChildren(computer, 'sample');
-  // A rebreather's oxygen cylinder is not its breathing gas.
-  const cylinder = listChildren(dive, 'cylinder').find(
-    ({ attributes }) => attributes.use !== 'oxygen',
-  )?.attributes;
+  const cylinders = listChildren(dive, 'cylinder');
+  const cylinderIndex = findMainCylinderIndex(cylinders, computer);
+  const cylinder = cylinders[cylinderIndex]?.attributes;
+  const pressureName = `pressure${cylinderIndex}`;
   const pressures = compact(
     samples.map(
-      ({ attributes }) => attributes.pressure ?? attributes.pressure0,
+      ({ attributes }) => attributes.pressure ?? attributes[pressureName],
     ),
   );
   const { maxDepthM, durationMin, depthProfile } = deriveProfileFields(
@@ -95,17 +118,22 @@ function readFields(dive: XmlElement): DiveEntry['fields'] {
     dateTime: date && parseDateTime(date, time),
     activity: computer.attributes.dctype === 'Freedive' ? 'skin' : 'scuba',
     maxDepthM,
-    avgDepthM: parseValue(depth?.mean, 'm'),
+    avgDepthM: omitZero(parseValue(depth?.mean, 'm')),
     durationMin,
     waterTempC: readWaterTempC(dive, computer),
     suit: getChildText(dive, 'suit'),
     tankL: parseValue(cylinder?.size, 'l'),
     weightsKg: readWeightsKg(dive),
-    startPressureBar: parseValue(cylinder?.start ?? pressures[0], 'bar'),
-    endPressureBar: parseValue(cylinder?.end ?? pressures.at(-1), 'bar'),
+    startPressureBar: omitZero(
+      parseValue(cylinder?.start ?? pressures[0], 'bar'),
+    ),
+    endPressureBar: omitZero(
+      parseValue(cylinder?.end ?? pressures.at(-1), 'bar'),
+    ),
     oxygenPercent:
       cylinder && (parseValue(cylinder.o2, '%') ?? AIR_OXYGEN_PERCENT),
-    buddy: getChildText(dive, 'buddy'),
+    // Subsurface's list of buddies can start or end with a separator.
+    buddy: getChildText(dive, 'buddy')?.replace(/^,|,$/g, ''),
     notes: getChildText(dive, 'notes'),
     depthProfile,
   };

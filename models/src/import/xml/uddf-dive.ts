@@ -1,7 +1,7 @@
-import { compact, minBy, round } from 'es-toolkit';
-import { ACTIVITIES, type Activity } from '../../catalog';
+import { compact, maxBy, minBy, round } from 'es-toolkit';
+import type { Activity } from '../../catalog';
 import { parseDateTime } from '../dates';
-import { cleanText, parseIdentity, type DiveEntry } from '../entry';
+import { cleanText, omitZero, parseIdentity, type DiveEntry } from '../entry';
 import { parseQuantity } from '../quantities';
 import { deriveProfileFields } from '../samples';
 import {
@@ -10,6 +10,7 @@ import {
   listChildren,
   type XmlElement,
 } from './element';
+import { readExtension } from './uddf-extension';
 
 export const ZERO_CELSIUS_K = 273.15;
 export const PASCALS_PER_BAR = 100_000;
@@ -17,6 +18,9 @@ export const LITERS_PER_CUBIC_METER = 1000;
 
 /** The precision of stored values. Rounding to it removes the error of a unit conversion. */
 const DECIMAL_COUNT = 4;
+
+/** Shearwater writes a paragraph for each of its note fields, also if the field is empty. */
+const EMPTY_NOTE_PATTERN = /^(Summary|Environment|Gas|Gear|Issues):\s+$/;
 
 export interface UddfDive {
   entry: DiveEntry;
@@ -51,21 +55,33 @@ function flattenSections(element: XmlElement): XmlElement[] {
   );
 }
 
+/** Programs write 0 for a value that was not recorded. */
+function getRecordedNumber(parent: XmlElement | undefined, name: string) {
+  return omitZero(getChildNumber(parent, name));
+}
+
 function readNotes(notes: XmlElement | undefined): string | undefined {
-  const paragraphs = listChildren(notes, 'para').map(({ text }) => text.trim());
+  const paragraphs = listChildren(notes, 'para')
+    .filter(({ text }) => !EMPTY_NOTE_PATTERN.test(text))
+    .map(({ text }) => text.trim());
   return cleanText(paragraphs.join('\n')) ?? cleanText(notes?.text);
 }
 
-function readActivity(
-  extension: XmlElement | undefined,
-  firstWaypoint: XmlElement | undefined,
-): Activity {
-  const statedActivity = getChildText(extension, 'activity');
+function readActivity(firstWaypoint: XmlElement | undefined): Activity {
   const mode = getAttribute(findChild(firstWaypoint, 'divemode'), 'type');
-  return (
-    ACTIVITIES.find(activity => activity === statedActivity) ??
-    (mode === 'apnoe' || mode === 'apnea' ? 'skin' : 'scuba')
+  return mode === 'apnoe' || mode === 'apnea' ? 'skin' : 'scuba';
+}
+
+/** Lists the switches up to the deepest sample, the latest first. A dive can start on a decompression gas. */
+function listDescentSwitches(waypoints: XmlElement[]): XmlElement[] {
+  const deepestWaypoint = maxBy(
+    waypoints,
+    waypoint => getChildNumber(waypoint, 'depth') ?? 0,
   );
+  return waypoints
+    .slice(0, waypoints.indexOf(deepestWaypoint!) + 1)
+    .flatMap(waypoint => listChildren(waypoint, 'switchmix'))
+    .reverse();
 }
 
 function convertToBar(pascals: number | undefined) {
@@ -81,20 +97,13 @@ function convertToLiters(volume: number | undefined) {
 
 export function readUddfDive(element: XmlElement): UddfDive {
   const dive = { ...element, children: flattenSections(element) };
-  const extension = findChild(findChild(dive, 'applicationdata'), 'sumbi');
+  const extension = readExtension(dive);
   const waypoints = listChildren(findChild(dive, 'samples'), 'waypoint');
   const tanks = listChildren(dive, 'tankdata');
   // Shearwater lists every transmitter slot, used or not.
   const tank =
     tanks.find(slot => getChildNumber(slot, 'tankpressurebegin')) ?? tanks[0];
 
-  /** Other programs write 0 for a value that was not recorded. */
-  function omitPlaceholder(value: number | undefined) {
-    return value === 0 && !extension ? undefined : value;
-  }
-  function getValue(parent: XmlElement | undefined, name: string) {
-    return omitPlaceholder(getChildNumber(parent, name));
-  }
   function listSampleValues(name: string): number[] {
     return compact(waypoints.map(waypoint => getChildNumber(waypoint, name)));
   }
@@ -103,7 +112,7 @@ export function readUddfDive(element: XmlElement): UddfDive {
   const visibility = getChildText(dive, 'visibility');
   const pressures = listSampleValues('tankpressure');
   const waterTempK =
-    getValue(dive, 'lowesttemperature') ??
+    getRecordedNumber(dive, 'lowesttemperature') ??
     minBy(listSampleValues('temperature'), Number);
   const samples = waypoints.map(waypoint => ({
     timeS: getChildNumber(waypoint, 'divetime'),
@@ -112,28 +121,27 @@ export function readUddfDive(element: XmlElement): UddfDive {
 
   const fields: DiveEntry['fields'] = {
     dateTime: dateTime && parseDateTime(dateTime),
-    activity: readActivity(extension, waypoints[0]),
-    avgDepthM: getValue(dive, 'averagedepth'),
+    activity: readActivity(waypoints[0]),
+    avgDepthM: getRecordedNumber(dive, 'averagedepth'),
     waterTempC: waterTempK && round(waterTempK - ZERO_CELSIUS_K, DECIMAL_COUNT),
     // Shearwater writes the text that the user typed, such as "20 ft".
     visibilityM: visibility
-      ? omitPlaceholder(parseQuantity(visibility, 'depth', 'm'))
+      ? omitZero(parseQuantity(visibility, 'depth', 'm'))
       : undefined,
-    tankL: convertToLiters(getValue(tank, 'tankvolume')),
-    weightsKg: getValue(dive, 'leadquantity'),
+    tankL: convertToLiters(getRecordedNumber(tank, 'tankvolume')),
+    weightsKg: getRecordedNumber(dive, 'leadquantity'),
     startPressureBar: convertToBar(
-      getValue(tank, 'tankpressurebegin') ?? pressures[0],
+      getRecordedNumber(tank, 'tankpressurebegin') ?? pressures[0],
     ),
     endPressureBar: convertToBar(
-      getValue(tank, 'tankpressureend') ?? pressures.at(-1),
+      getRecordedNumber(tank, 'tankpressureend') ?? pressures.at(-1),
     ),
-    gear: getChildText(extension, 'gear'),
     notes: readNotes(findChild(dive, 'notes')),
-    speciesIds: getChildText(extension, 'speciesids')?.split(' '),
     ...deriveProfileFields(samples, {
       maxDepthM: getChildNumber(dive, 'greatestdepth'),
       durationS: getChildNumber(dive, 'diveduration'),
     }),
+    ...extension,
   };
 
   return {
@@ -142,19 +150,12 @@ export function readUddfDive(element: XmlElement): UddfDive {
       fields,
       site: {},
       sourceTexts: { dateTime, visibilityM: visibility },
-      identity:
-        extension &&
-        parseIdentity({
-          spotId: getChildText(extension, 'spotid'),
-          countryCode: getChildText(extension, 'countrycode'),
-          createdAt: getChildText(extension, 'createdat'),
-          updatedAt: getChildText(extension, 'updatedat'),
-        }),
+      identity: extension && parseIdentity(extension),
     },
     linkedIds: listReferences(listChildren(dive, 'link')),
     mixIds: listReferences([
       ...listChildren(tank, 'link'),
-      ...waypoints.map(waypoint => findChild(waypoint, 'switchmix')),
+      ...listDescentSwitches(waypoints),
     ]),
   };
 }

@@ -76,6 +76,36 @@ it.each([
   },
 );
 
+it("Shearwater's empty note fields are not notes", () => {
+  const logbook = LOGBOOK.replace('First', 'Summary:  \n').replace(
+    'Second',
+    'Gear: Torch\n',
+  );
+  expect(parseFirstDive(logbook).fields.notes).toBe('Gear: Torch');
+});
+
+it('a tank without a gas gets the one in use at the deepest point', () => {
+  const logbook = LOGBOOK.replace('<link ref="m"/>', '')
+    .replace('</mix>', '</mix><mix id="deco"><o2>0.8</o2></mix>')
+    .replace('<depth>0', '<switchmix ref="deco"/><depth>0')
+    .replace('<depth>9.5', '<switchmix ref="m"/><depth>9.5');
+  expect(parseFirstDive(logbook).fields.oxygenPercent).toBe(32);
+});
+
+it('a damaged Sumbi instruction is refused with its line', () => {
+  const logbook = LOGBOOK.replace('<dive>', '<dive><?sumbi {"gear"?>');
+  expect(() => parseLogbook(logbook)).toThrow(
+    expect.objectContaining({ code: 'malformed', row: 10 }),
+  );
+});
+
+it('an unknown activity in a Sumbi instruction skips the dive', () => {
+  const logbook = LOGBOOK.replace('<dive>', '<dive><?sumbi {"activity":"x"}?>');
+  expect(parseLogbook(logbook).errors).toMatchObject([
+    { field: 'activity', isDiveSkipped: true },
+  ]);
+});
+
 it('the position 0,0 is unknown', () => {
   const logbook = LOGBOOK.replace(/7\.5|134\.25/g, '0.000000');
   expect(parseFirstDive(logbook).site.position).toBeUndefined();
