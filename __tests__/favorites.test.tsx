@@ -69,6 +69,15 @@ test('a favorite is listed with its 7-day outlook', async () => {
   expect(await findWeekOutlook()).toBeOnTheScreen();
 });
 
+test('Profile opens the favorites', async () => {
+  const { device } = await createDeviceWithFavorite();
+  await renderApp(device, { route: { name: 'Profile' } });
+
+  await pressControl('Favorites');
+
+  expect(await findWeekOutlook()).toBeOnTheScreen();
+});
+
 test('removing the last favorite empties the list', async () => {
   const { device } = await createDeviceWithFavorite();
   await renderApp(device, FAVORITES);

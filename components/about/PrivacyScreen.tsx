@@ -5,6 +5,8 @@ const TOPICS = [
   'guests',
   'location',
   'account',
+  'media',
+  'phone',
   'reviews',
   'services',
   'deletion',

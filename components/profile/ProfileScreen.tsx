@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PAGE_MARGIN } from '../../stylesheets/theme';
 import { AchievementsSection } from '../achievements';
 import {
   EmptyState,
@@ -13,6 +12,7 @@ import {
 import { CollectionSection } from '../encyclopedia';
 import { StatsSection } from '../stats';
 import { SyncNotice } from '../sync';
+import { SpotShortcuts } from './SpotShortcuts';
 
 function GuestProfile() {
   const { t } = useTranslation();
@@ -44,36 +44,24 @@ function GuestProfile() {
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const profile = useAppStore('records', state => state.profile);
   if (!profile) {
     return <GuestProfile />;
   }
   return (
-    <ScrollScreen hasMargin={false}>
-      <View style={styles.sections}>
+    <ScrollScreen>
+      <View style={styles.heading}>
         <Text variant="title" color="accent" role="heading">
           {profile.displayName ?? t('profile.title')}
         </Text>
         <SyncNotice />
-        <StatsSection />
-        <AchievementsSection />
-        <CollectionSection />
+        <SpotShortcuts />
       </View>
-      <ListRow
-        icon="heart-outline"
-        title={t('favorites.title')}
-        onPress={() => navigation.navigate('Favorites')}
-      />
-      <ListRow
-        icon="flag-variant-outline"
-        title={t('mySpots.title')}
-        onPress={() => navigation.navigate('MySpots')}
-      />
+      <StatsSection />
+      <AchievementsSection />
+      <CollectionSection />
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  sections: { gap: 20, padding: PAGE_MARGIN },
-});
+const styles = StyleSheet.create({ heading: { gap: 12 } });

@@ -19,7 +19,7 @@ export const about = {
     title: 'Privacy',
     guests: {
       title: 'Without an account',
-      text: 'Sumbi stores nothing about you on its server. There are no ads, analytics or tracking, with or without an account.',
+      text: 'Sumbi stores nothing about you on its server until you ask for a sign-in code. There are no ads, analytics or tracking, with or without an account.',
     },
     location: {
       title: 'Your location',
@@ -27,19 +27,27 @@ export const about = {
     },
     account: {
       title: 'With an account',
-      text: 'The server stores your email address, display name, settings, dive logs, photos and videos, favorites, My Spots, collection and achievements, to keep your phones in sync. Your email is used only for sign-in codes. Sign-in attempts are counted by email and IP address for up to a day, to prevent abuse.',
+      text: 'The server stores your email address, display name, settings, dive logs, photos and videos, favorites, My Spots, collection, achievements, reviews, reports and blocked divers. We email you only sign-in codes. To prevent abuse, sign-in attempts are counted by email and IP address for about a day.',
+    },
+    media: {
+      title: 'Photos and videos',
+      text: 'Photos are usually saved anew when you attach them, which drops the place where they were taken. Videos, and photos that your phone can’t convert, are uploaded as they are and may still include it. Sumbi never reads that location.',
+    },
+    phone: {
+      title: 'On your phone',
+      text: 'A copy of your data stays on this phone, so that Sumbi works at sea. Signing out removes it. On an iPhone, your iCloud or computer backup can include this copy.',
     },
     reviews: {
       title: 'What others see',
-      text: 'Only your reviews, with your display name. Everything else is private. When you report a review, only Sumbi’s maintainers see the report.',
+      text: 'Other divers see only your reviews, with your display name. When you report a review, only Sumbi’s maintainers see the report.',
     },
     services: {
       title: 'Other services',
-      text: 'Apple or Google supplies the map and sees the area you view. For a My Spot’s forecast, our server sends the weather provider a rounded position and nothing about you. Error reports go to Sentry with your phone’s model and system version, without anything you wrote or saved.',
+      text: 'Apple or Google supplies the map and sees the area you view. An email service delivers your sign-in codes, and a hosting provider may hold the server’s data. For a My Spot’s forecast, our server sends the weather provider a position rounded to about 5 km and nothing about you.\n\nError reports go to Sentry with technical details of your phone, such as its model and system version. The report of a crash also has a random ID for this installation. No report is linked to your account or includes what you wrote or saved.',
     },
     deletion: {
       title: 'Export and deletion',
-      text: 'You can export your logbook at any time. Deleting your account in Settings removes your data at once, and your reviews stay without your name. Copies in server backups remain until those backups expire.',
+      text: 'You can export your logbook at any time. Deleting your account in Settings removes your data from the server at once, and from your other phones when they next connect. Your reviews stay without your name, though a diver who has already loaded them sees it until they load again, and one who blocked you keeps it in that list. Copies in server backups remain until those backups expire.',
     },
   },
 };
