@@ -1,7 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { writeLogDraft } from '../services/log-drafts';
+import { createStores } from '../stores';
 import { enterText, pressControl, renderApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
 import { signInDevice } from './support/sign-in-device';
+import { completeSignIn } from './support/sign-in-flow';
 import { createTestDevice } from './support/test-device';
 
 const server = setUpServerProcess();
@@ -12,7 +15,7 @@ async function openSettings({ isOnline = true } = {}) {
   await renderApp(device, { route: { name: 'Profile' } });
   await pressControl('Settings');
   await act(async () => device.setNetwork({ isOnline }));
-  return { email };
+  return { device, email };
 }
 
 async function changeDisplayName(displayName) {
@@ -49,6 +52,8 @@ test('signing out returns to the guest profile', async () => {
   await openSettings();
 
   await pressControl(/Sign out/);
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+  await userEvent.press(confirmButton);
 
   expect(
     await screen.findByRole('button', { name: 'Sign in' }),
@@ -58,6 +63,18 @@ test('signing out returns to the guest profile', async () => {
 test('signing out with an unsynced change asks first', async () => {
   await openSettings({ isOnline: false });
   await changeDisplayName('Offline Diver');
+
+  await pressControl(/Sign out/);
+
+  expect(
+    await screen.findByText(/1 change is only on this phone/),
+  ).toBeOnTheScreen();
+});
+
+test('signing out counts an unfinished log as unsynced', async () => {
+  const { device } = await openSettings();
+  const { ownerStorage } = createStores(device.services).account.getState();
+  writeLogDraft(ownerStorage, {}, {});
 
   await pressControl(/Sign out/);
 
@@ -88,6 +105,35 @@ test('a confirmed deletion removes the account from the server', async () => {
     [email],
   );
   expect(rows).toEqual([]);
+});
+
+test('a deletion that gets a 401 completes after Sign-in', async () => {
+  const { email } = await openSettings();
+  await pressControl(/Delete account/);
+  await enterText('Type DELETE to confirm', 'DELETE');
+  await server.callMethod('pool.query', 'DELETE FROM sessions');
+
+  await pressControl('Delete my account');
+  await completeSignIn(server, email);
+
+  expect(
+    await screen.findByText('Your account has been deleted.'),
+  ).toBeOnTheScreen();
+});
+
+test('a deletion on another phone is announced', async () => {
+  const { device, email } = await openSettings();
+  await server.callMethod(
+    'pool.query',
+    'DELETE FROM accounts WHERE email = $1',
+    [email],
+  );
+
+  await act(async () => device.enterForeground());
+
+  expect(
+    await screen.findByText('Your account has been deleted.'),
+  ).toBeOnTheScreen();
 });
 
 test('deletion without signal says that it needs a connection', async () => {

@@ -217,6 +217,17 @@ describe('reading', () => {
     expect(await screen.findByText('退会したダイバー')).toBeOnTheScreen();
   });
 
+  test("a deleted account's phone keeps no cached copy of its name", async () => {
+    const { device } = await openReviewsAsUser({ stars: 5 });
+    await runQuery('DELETE FROM accounts');
+
+    await act(async () => device.enterForeground());
+    await screen.findByText('Your account has been deleted.');
+
+    const { listKeys, getString } = device.services.keyValueStorage;
+    expect(listKeys().map(getString).join()).not.toContain('Reader');
+  });
+
   test('Explore sorts the rated spot first and shows its rating', async () => {
     await renderAsGuest();
     await pressControl('Show list');

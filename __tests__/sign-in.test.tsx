@@ -98,6 +98,28 @@ test('resending is offered once the countdown ends', async () => {
   ).toBeEnabled();
 });
 
+test('resending clears the replaced code', async () => {
+  await openSignIn();
+  await requestCodeOnScreen(server, 'replaced-code@sumbi.test');
+  await enterCode('123');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+
+  await pressControl('Resend code');
+  await screen.findByRole('button', { name: /Resend in/ });
+
+  expect(screen.queryByDisplayValue('123')).not.toBeOnTheScreen();
+});
+
+test('an expired session cannot continue as another account', async () => {
+  const device = createTestDevice({ serverUrl: server.url });
+  await signInDevice(device, server);
+  await device.services.tokenStorage.clearToken();
+
+  await renderApp(device);
+
+  expect(await screen.findByLabelText('Email')).toHaveProp('readOnly', true);
+});
+
 test('an expired session opens Sign-in and returns with the typed input intact', async () => {
   const device = createTestDevice({ serverUrl: server.url });
   const { email } = await signInDevice(device, server);

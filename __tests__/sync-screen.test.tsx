@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createStores } from '../stores';
 import { createLogInput, createLogInputs } from './support/records';
-import { pressControl, renderApp } from './support/render-app';
+import { enterText, pressControl, renderApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
 import { signInDevice } from './support/sign-in-device';
 import { completeSignIn } from './support/sign-in-flow';
@@ -101,6 +101,27 @@ test('correcting a rejected log opens the editor with its values', async () => {
   await pressControl('Correct');
 
   expect(await screen.findByDisplayValue('23.5')).toBeOnTheScreen();
+});
+
+test('a rejected My Spot can be corrected', async () => {
+  const { device, email } = await launchWithChanges(
+    ({ saveRecord }) => saveRecord('mySpot', { name: 'House reef' }),
+    { isOnline: false },
+  );
+  // The phone applies the server's rules, so only an altered request is rejected.
+  device.services.httpClient.interceptors.request.use(request =>
+    request.data?.name === 'House reef'
+      ? { ...request, data: { ...request.data, name: '' } }
+      : request,
+  );
+  await act(async () => device.setNetwork({ isOnline: true }));
+
+  await pressControl('Correct');
+  await enterText('Name', 'North reef');
+  await pressControl('Save');
+
+  await screen.findByText('Up to date');
+  expect(await listServerSpotNames(email)).toEqual(['North reef']);
 });
 
 test('an edit of a deleted record can be saved as new', async () => {

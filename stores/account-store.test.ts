@@ -1,9 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import {
-  createApi,
-  createEmail,
-  createUser,
-} from '../__tests__/support/accounts';
+import { createApi, createEmail } from '../__tests__/support/accounts';
 import { createLogInput } from '../__tests__/support/records';
 import {
   startPhone,
@@ -11,9 +7,8 @@ import {
   startSignedInPhone,
 } from '../__tests__/support/sync-phone';
 import { startTestServer } from '../__tests__/support/test-server';
-import { openLocalStorage } from '../services/local-storage';
-import { linkProfileSettings } from './profile-settings';
-import { createSettingsStore } from './settings-store';
+
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 let server;
 beforeAll(async () => {
@@ -112,9 +107,7 @@ describe('signing out', () => {
       await phone.device.services.tokenStorage.getToken(),
     );
     phone.account.signOut();
-    await vi.waitFor(() => api.get('/v1/profile').expect(401), {
-      timeout: 30_000,
-    });
+    await vi.waitFor(() => api.get('/v1/profile').expect(401), WAIT_OPTIONS);
   });
 
   it('discards the response of a pull in progress', async () => {
@@ -177,44 +170,60 @@ describe('deleting the account', () => {
     await second.account.deleteAccount();
     expect(second.account.sessionStatus).toBe('guest');
   });
+
+  it('keeps an account that signed in before the response arrived', async () => {
+    const phone = await startSignedInPhone(server);
+    const { interceptors } = phone.device.services.httpClient;
+    interceptors.response.use(async response => {
+      interceptors.response.clear();
+      phone.account.signOut();
+      await phone.signIn();
+      return response;
+    });
+    await phone.account.deleteAccount();
+    expect(phone.account.sessionStatus).toBe('active');
+  });
 });
 
-describe('the settings', () => {
-  async function startPhoneWithSettings() {
-    const phone = await startPhone(server);
-    const { keyValueStorage, locale } = phone.device.services;
-    const settingsStore = createSettingsStore({
-      storage: openLocalStorage(keyValueStorage),
-      locale,
-    });
-    linkProfileSettings(phone.recordsStore, settingsStore);
-    return { phone, getSettings: settingsStore.getState };
+describe("a deleted account's phone without a valid token", () => {
+  /** Returns a phone that has one synced log and does not know of the deletion. */
+  async function startUninformedPhone() {
+    const [phone, otherPhone] = await startPhonePair(server);
+    phone.state.saveRecord('diveLog', createLogInput());
+    await phone.syncRecords();
+    await otherPhone.account.deleteAccount();
+    await server.pool.query('DELETE FROM sessions');
+    return phone;
   }
 
-  it("of a guest become a new account's", async () => {
-    const { phone, getSettings } = await startPhoneWithSettings();
-    getSettings().updateSettings({ units: 'imperial' });
-    await phone.signIn();
-    expect(phone.state).toMatchObject({
-      profile: { units: 'imperial' },
-      pendingCount: 0,
-    });
-  });
-
-  it("of an established account replace the guest's", async () => {
-    const { email, api } = await createUser(server);
-    await api.patch('/v1/profile').send({ language: 'ja' });
-    const { phone, getSettings } = await startPhoneWithSettings();
-    await phone.signIn(email);
-    expect(getSettings().language).toBe('ja');
-  });
-
-  it('are saved to the profile when they change', async () => {
-    const { email, api } = await createUser(server);
-    const { phone, getSettings } = await startPhoneWithSettings();
-    await phone.signIn(email);
-    getSettings().updateSettings({ homeHemisphere: 'south' });
+  it('erases its copy after a 401', async () => {
+    const phone = await startUninformedPhone();
     await phone.syncRecords();
-    expect((await api.get('/v1/profile')).body.homeHemisphere).toBe('south');
+    await expect
+      .poll(() => listStorageKeys(phone), WAIT_OPTIONS)
+      .toEqual(['formatVersion']);
+  });
+
+  it('erases its copy at a launch without the keychain entry', async () => {
+    const phone = await startUninformedPhone();
+    await phone.device.services.tokenStorage.clearToken();
+    await phone.restartApp();
+    await expect
+      .poll(() => listStorageKeys(phone), WAIT_OPTIONS)
+      .toEqual(['formatVersion']);
+  });
+
+  it("does not upload its copy to the email's new account", async () => {
+    const phone = await startUninformedPhone();
+    const { email } = phone.account.account;
+    await phone.device.services.tokenStorage.clearToken();
+    phone.device.setNetwork({ isOnline: false });
+    await phone.restartApp();
+    await expect(phone.account.checkAccountDeletion()).rejects.toThrow(
+      'Network Error',
+    );
+    phone.device.setNetwork({ isOnline: true });
+    await phone.signIn(email);
+    expect(phone.state.records.diveLog.size).toBe(0);
   });
 });

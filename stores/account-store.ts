@@ -1,4 +1,5 @@
 import {
+  accountStatusSchema,
   emailSchema,
   sessionResponseSchema,
   type Profile,
@@ -31,8 +32,12 @@ export interface AccountState {
   /** For drafts and other personal values. It is erased with the account's records. */
   ownerStorage: OwnerStorage | null;
   sessionStatus: SessionStatus;
+  /** The server's id of the account that was last erased because it was deleted, on any phone. */
+  deletedAccountId: string | null;
   /** Reads the token from the keychain. Call it once at launch. */
   restoreSession(): Promise<void>;
+  /** Erases the account if its session is expired and it is deleted. An active session gets a 401 `accountDeleted` instead. */
+  checkAccountDeletion(): Promise<void>;
   requestCode(email: string, language: Language): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
   /** Erases the account's data from the phone, unsynced changes included. Works offline. */
@@ -99,12 +104,41 @@ export function createAccountStore({
       set({ account: null, ownerStorage: null, sessionStatus: 'guest' });
     }
 
+    /** Does nothing if `account` is no longer the current account, as after a late response. */
+    function eraseDeletedAccount(account: Account | null): void {
+      if (account && account === get().account) {
+        eraseAccount();
+        set({ deletedAccountId: account.initialProfile.id });
+      }
+    }
+
+    async function checkAccountDeletion(): Promise<void> {
+      const { account, sessionStatus } = get();
+      if (!account || sessionStatus !== 'expired') {
+        return;
+      }
+      const path = `/v1/accounts/${account.initialProfile.id}/status`;
+      const { isDeleted } = await apiClient.sendRequest(
+        { method: 'GET', path },
+        accountStatusSchema,
+      );
+      if (isDeleted) {
+        eraseDeletedAccount(account);
+      }
+    }
+
+    function expireSession(): void {
+      apiClient.setToken(undefined);
+      set({ sessionStatus: 'expired' });
+      // A failed check is repeated on reconnect, on foreground and before a sign-in.
+      checkAccountDeletion().catch(noop);
+    }
+
     apiClient.setUnauthorizedListener(error => {
       if (error.code === 'accountDeleted') {
-        eraseAccount();
+        eraseDeletedAccount(get().account);
       } else {
-        apiClient.setToken(undefined);
-        set({ sessionStatus: 'expired' });
+        expireSession();
       }
     });
 
@@ -113,6 +147,8 @@ export function createAccountStore({
       ownerStorage:
         storedAccount && openOwnerStorage(storage, storedAccount.ownerId),
       sessionStatus: storedAccount ? 'restoring' : 'guest',
+      deletedAccountId: null,
+      checkAccountDeletion,
 
       async restoreSession() {
         if (!get().account) {
@@ -121,9 +157,14 @@ export function createAccountStore({
           return;
         }
         const token = await tokenStorage.getToken();
-        if (get().sessionStatus === 'restoring') {
+        if (get().sessionStatus !== 'restoring') {
+          return;
+        }
+        if (token) {
           apiClient.setToken(token);
-          set({ sessionStatus: token ? 'active' : 'expired' });
+          set({ sessionStatus: 'active' });
+        } else {
+          expireSession();
         }
       },
 
@@ -135,6 +176,8 @@ export function createAccountStore({
         }),
 
       async verifyCode(email, code) {
+        // Otherwise a deleted account's records would upload to the email's new account.
+        await checkAccountDeletion();
         const session = await apiClient.sendRequest(
           { method: 'POST', path: '/v1/auth/sessions', body: { email, code } },
           sessionResponseSchema,
@@ -151,6 +194,7 @@ export function createAccountStore({
       },
 
       async deleteAccount() {
+        const { account } = get();
         await apiClient
           .sendCommand({ method: 'DELETE', path: '/v1/profile' })
           .catch((error: RequestError) => {
@@ -159,7 +203,7 @@ export function createAccountStore({
               throw error;
             }
           });
-        eraseAccount();
+        eraseDeletedAccount(account);
       },
     };
   });

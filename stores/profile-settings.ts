@@ -1,48 +1,50 @@
 import type { Profile } from '@sumbi/models/accounts';
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { RecordsStore } from './records-store';
+import type { Settings, SettingsState } from './settings-store';
 
 const SETTING_NAMES = ['language', 'units', 'homeHemisphere'] as const;
-type ProfileSettings = Pick<Profile, (typeof SETTING_NAMES)[number]>;
+
+function listChangedNames(settings: Settings, previous: Settings) {
+  return SETTING_NAMES.filter(name => settings[name] !== previous[name]);
+}
 
 /**
- * Keeps the phone's settings and the signed-in profile equal. At sign-in an established
+ * Copies each changed setting between the phone and the signed-in profile. At sign-in an established
  * profile takes precedence, and one without a display name adopts the phone's settings.
  */
 export function linkProfileSettings(
   recordsStore: RecordsStore,
-  settingsStore: StoreApi<
-    ProfileSettings & { updateSettings(changes: ProfileSettings): void }
-  >,
+  settingsStore: StoreApi<SettingsState>,
 ): void {
-  function copySettingsToProfile(): void {
+  function copySettingsToProfile(names: readonly (keyof Settings)[]): void {
     const { profile, patchRecord } = recordsStore.getState();
     if (profile) {
-      patchRecord(
-        'profile',
-        profile,
-        pick(settingsStore.getState(), SETTING_NAMES),
-      );
+      patchRecord('profile', profile, pick(settingsStore.getState(), names));
     }
   }
 
-  function copyProfileToSettings(profile: Profile): void {
-    const settings = pick(profile, SETTING_NAMES);
-    if (!isEqual(settings, pick(settingsStore.getState(), SETTING_NAMES))) {
-      settingsStore.getState().updateSettings(settings);
+  function copyProfileToSettings(profile: Profile, previous: Settings): void {
+    const names = listChangedNames(profile, previous);
+    if (names.length > 0) {
+      settingsStore.getState().updateSettings(pick(profile, names));
     }
   }
 
-  settingsStore.subscribe(copySettingsToProfile);
-  recordsStore.subscribe(({ profile }, previous) => {
-    if (!profile || profile === previous.profile) {
+  settingsStore.subscribe((settings, previous) =>
+    copySettingsToProfile(listChangedNames(settings, previous)),
+  );
+  recordsStore.subscribe(({ profile }, { profile: previousProfile }) => {
+    if (!profile) {
       return;
     }
-    if (profile.displayName === null && profile.id !== previous.profile?.id) {
-      copySettingsToProfile();
+    if (profile.id === previousProfile?.id) {
+      copyProfileToSettings(profile, previousProfile);
+    } else if (profile.displayName === null) {
+      copySettingsToProfile(SETTING_NAMES);
     } else {
-      copyProfileToSettings(profile);
+      copyProfileToSettings(profile, settingsStore.getState());
     }
   });
 }

@@ -186,6 +186,27 @@ describe('a large logbook', () => {
     ]).toEqual([3, 1200]);
   });
 
+  it('is pulled by a new phone without repeating a page', async () => {
+    const { device } = await startSignedInPhone(
+      server,
+      phone.account.account.email,
+    );
+    expect(
+      device.calls.responses.filter(
+        ({ path }) => path === '/v1/changes?sinceRevision=0',
+      ),
+    ).toHaveLength(1);
+  });
+
+  it('publishes one state for an edit of many logs', () => {
+    const listener = vi.fn();
+    phone.recordsStore.subscribe(listener);
+    phone.state.patchRecords('diveLog', logs.slice(0, 3), {
+      spotName: 'North reef',
+    });
+    expect(listener).toHaveBeenCalledOnce();
+  });
+
   it('is deleted in batches', async () => {
     phone.state.deleteRecords(
       'diveLog',

@@ -85,6 +85,14 @@ export function createRecordsStore({
     setReplicaState(replica?.getState() ?? EMPTY_REPLICA_STATE);
   }
 
+  /** An account that a restored backup lacks is created again, with `newProfile` as its profile. */
+  function restoreProfile(newProfile: Profile): void {
+    const { profile, patchRecord } = store.getState();
+    if (profile && profile.id !== newProfile.id) {
+      patchRecord('profile', newProfile, omit(profile, ['id']));
+    }
+  }
+
   async function syncRecords(): Promise<void> {
     await engine?.syncRecords();
   }
@@ -121,6 +129,8 @@ export function createRecordsStore({
   accountStore.subscribe((state, previous) => {
     if (state.ownerStorage !== previous.ownerStorage) {
       loadReplica();
+    } else if (state.account && state.account !== previous.account) {
+      restoreProfile(state.account.initialProfile);
     }
   });
   return store;

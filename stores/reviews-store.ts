@@ -33,6 +33,8 @@ export interface ReviewsState {
   refreshReviews(spotId: string): Promise<void>;
   /** Never rejects. */
   loadNextPage(spotId: string): Promise<void>;
+  /** Removes the loaded and cached pages that have a review by `authorId`, and so the author's name. */
+  evictAuthorPages(authorId: string): void;
   /** Rejects with a `RequestError`. */
   reportReview(reviewId: string, reason: ReportReason): Promise<void>;
 }
@@ -162,6 +164,19 @@ export function createReviewsStore({
         if (extendedPage) {
           cachePage(spotId, extendedPage);
         }
+      },
+
+      evictAuthorPages(authorId) {
+        const hasAuthor = (page: ReviewPage | null | undefined) =>
+          page?.items.some(review => review.authorId === authorId) ?? false;
+        cache.removeEntries(spotId => hasAuthor(cache.readEntry(spotId)));
+        set({
+          reviewsBySpotId: new Map(
+            [...get().reviewsBySpotId].filter(
+              ([, { page }]) => !hasAuthor(page),
+            ),
+          ),
+        });
       },
 
       reportReview: (reviewId, reason) =>

@@ -25,16 +25,13 @@ export function useSaveMySpot(target: EditorTarget): (spot: MySpot) => void {
 
   /** A log has its own copy of the spot's name and country, and the statistics count that copy. */
   function updateLogs({ id, name, countryCode }: MySpot): void {
-    const { records, patchRecord } = recordsStore.getState();
+    const { records, patchRecords } = recordsStore.getState();
     const changes = {
       ...(name !== target.spot.name && { spotName: name }),
       ...(countryCode !== target.spot.countryCode && { countryCode }),
     };
-    for (const log of records.diveLog.values()) {
-      if (log.spotId === id) {
-        patchRecord('diveLog', log, changes);
-      }
-    }
+    const logs = [...records.diveLog.values()].filter(log => log.spotId === id);
+    patchRecords('diveLog', logs, changes);
   }
 
   return function saveSpot(spot) {

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReportReason } from '@sumbi/models/reviews';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../../services/api-client';
 import { useAppStore, useErrorMessage, useStores, useTrySave } from '../common';
+import { useOpenSignIn } from '../sign-in';
 import { useBlockedAuthors } from './use-blocked-authors';
 
 /** The actions of a review's menu. Each shows its outcome in a toast. */
 export function useReviewActions() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const stores = useStores();
   const trySave = useTrySave();
   const getErrorMessage = useErrorMessage();
@@ -22,10 +22,7 @@ export function useReviewActions() {
     } catch (error) {
       const code = error instanceof RequestError ? error.code : undefined;
       if (code === 'unauthorized') {
-        stores.signIn.setState({
-          pendingAction: () => reportReview(reviewId, reason),
-        });
-        navigation.navigate('SignIn');
+        openSignIn(() => reportReview(reviewId, reason));
       } else if (code === 'notFound') {
         showToast({ message: t('reviews.report.alreadyRemoved') });
       } else {

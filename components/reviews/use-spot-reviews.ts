@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { filterReviews } from '@sumbi/models/review-filter';
+import { filterReviews } from '@sumbi/models/reviews';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UNLOADED_REVIEWS } from '../../stores/reviews-store';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RequestError } from '../../services/api-client';
 import {
   Button,
   ScrollScreen,
@@ -9,40 +10,36 @@ import {
   useErrorMessage,
 } from '../common';
 import { ExportOffer } from '../import-export';
+import { useOpenSignIn } from '../sign-in';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const deleteAccount = useAppStore('account', state => state.deleteAccount);
-  const showToast = useAppStore('toast', state => state.showToast);
+  const openSignIn = useOpenSignIn();
   const [typedText, setTypedText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
   const word = t('settings.deleteAccount.confirmationWord');
 
+  /** On success, `SessionWatcher` closes the screen. */
   async function submitDeletion() {
+    setErrorMessage(undefined);
     setIsBusy(true);
     try {
       await deleteAccount();
-      showToast({ message: t('settings.deleteAccount.deleted') });
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
       setIsBusy(false);
+      if (error instanceof RequestError && error.code === 'unauthorized') {
+        openSignIn(submitDeletion);
+      } else {
+        setErrorMessage(getErrorMessage(error));
+      }
     }
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          variant="destructive"
-          label={t('settings.deleteAccount.submit')}
-          disabled={typedText.normalize('NFKC').trim().toUpperCase() !== word}
-          isBusy={isBusy}
-          onPress={submitDeletion}
-        />
-      }
-    >
+    <ScrollScreen>
       <Text variant="figure" color="error">
         {t('settings.deleteAccount.warning')}
       </Text>
@@ -54,6 +51,13 @@ export function DeleteAccountScreen() {
         onChangeText={setTypedText}
         autoCapitalize="characters"
         autoCorrect={false}
+      />
+      <Button
+        variant="destructive"
+        label={t('settings.deleteAccount.submit')}
+        disabled={typedText.normalize('NFKC').trim().toUpperCase() !== word}
+        isBusy={isBusy}
+        onPress={submitDeletion}
       />
     </ScrollScreen>
   );

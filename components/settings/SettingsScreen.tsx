@@ -69,6 +69,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             value={formatNumber(profile.priorDiveCount)}
             onPress={() => navigation.navigate('PriorDives')}
           />
+          <ListRow
+            icon="swap-vertical"
+            title={t('importExport.title')}
+            onPress={() => navigation.navigate('ImportExport')}
+          />
 
           <ListHeading title={t('settings.sections.account')} />
           <ListRow

@@ -1,39 +1,56 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listDraftTargets } from '../../services/log-drafts';
 import { ConfirmDialog, ListRow, useAppStore, useTrySave } from '../common';
 import { useUnsentFileCount } from '../media';
 
-/** Asks first if signing out would erase changes that the server does not have. */
-export function SignOutRow({ email }: { email: string }) {
-  const { t } = useTranslation();
-  const trySave = useTrySave();
-  const signOut = useAppStore('account', state => state.signOut);
-  const unsyncedRecordCount = useAppStore(
+/** Counts the records, files and log drafts that exist only on this phone. */
+function useUnsyncedCount(): number {
+  const recordCount = useAppStore(
     'records',
     state => state.pendingCount + state.syncErrors.length,
   );
-  const unsyncedCount = unsyncedRecordCount + useUnsentFileCount();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const storage = useAppStore('account', state => state.ownerStorage);
+  const draftCount = storage ? listDraftTargets(storage).length : 0;
+  return recordCount + useUnsentFileCount() + draftCount;
+}
 
+function SignOutDialog({ onCancel }: { onCancel(): void }) {
+  const { t } = useTranslation();
+  const trySave = useTrySave();
+  const signOut = useAppStore('account', state => state.signOut);
+  const unsyncedCount = useUnsyncedCount();
+  const syncState = unsyncedCount > 0 ? 'unsynced' : 'synced';
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive={unsyncedCount > 0}
+      title={t(`settings.signOut.${syncState}.title`)}
+      message={t(`settings.signOut.${syncState}.message`, {
+        count: unsyncedCount,
+      })}
+      confirmLabel={t(`settings.signOut.${syncState}.confirm`)}
+      onConfirm={() => trySave(signOut)}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** Always asks first, because signing in again needs a connection. */
+export function SignOutRow({ email }: { email: string }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <ListRow
         icon="logout"
         title={t('settings.signOut.title')}
         subtitle={email}
-        onPress={() =>
-          unsyncedCount > 0 ? setIsConfirming(true) : trySave(signOut)
-        }
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        title={t('settings.signOut.confirmTitle')}
-        message={t('settings.signOut.confirmMessage', { count: unsyncedCount })}
-        confirmLabel={t('settings.signOut.confirm')}
-        onConfirm={() => trySave(signOut)}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <SignOutDialog onCancel={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

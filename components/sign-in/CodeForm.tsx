@@ -36,6 +36,7 @@ export function CodeForm({ email, onChangeEmail, onVerified }: CodeFormProps) {
   const verifyCode = useAppStore('account', state => state.verifyCode);
   const { remainingS, restartCountdown } = useCountdown(RESEND_DELAY_S);
   const [code, setCode] = useState('');
+  const [resendCount, setResendCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
 
@@ -66,6 +67,13 @@ export function CodeForm({ email, onChangeEmail, onVerified }: CodeFormProps) {
     }
   }
 
+  async function resendCode() {
+    await requestCode(email, language);
+    restartCountdown();
+    setCode('');
+    setResendCount(resendCount + 1);
+  }
+
   function handleChangeText(text: string) {
     const digits = extractDigits(text);
     setCode(digits);
@@ -80,6 +88,8 @@ export function CodeForm({ email, onChangeEmail, onVerified }: CodeFormProps) {
         {t('signIn.code.sent', { email, minutes: SIGN_IN_CODE_LIFETIME_MIN })}
       </Text>
       <TextField
+        // The key clears the digits of the replaced code.
+        key={resendCount}
         label={t('signIn.code.label')}
         error={errorMessage}
         onChangeText={handleChangeText}
@@ -101,11 +111,7 @@ export function CodeForm({ email, onChangeEmail, onVerified }: CodeFormProps) {
               : t('signIn.code.resend')
           }
           disabled={remainingS > 0}
-          onPress={() =>
-            runRequest(() =>
-              requestCode(email, language).then(restartCountdown),
-            )
-          }
+          onPress={() => runRequest(resendCode)}
         />
         {onChangeEmail && (
           <Button

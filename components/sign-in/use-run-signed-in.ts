@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStores } from '../common';
+import { useOpenSignIn } from './use-open-sign-in';
 
 /**
  * Returns a function that runs `action` at once for a signed-in user, and after Sign-in
  * for a guest. `action` must read records through `getState()`, because sign-in replaces them.
  */
 export function useRunSignedIn(): (action: () => void) => void {
-  const navigation = useNavigation();
+  const openSignIn = useOpenSignIn();
   const stores = useStores();
 
   return useCallback(
@@ -15,10 +15,9 @@ export function useRunSignedIn(): (action: () => void) => void {
       if (stores.records.getState().profile?.displayName) {
         action();
       } else {
-        stores.signIn.setState({ pendingAction: action });
-        navigation.navigate('SignIn');
+        openSignIn(action);
       }
     },
-    [navigation, stores],
+    [openSignIn, stores],
   );
 }

@@ -3,8 +3,11 @@ import { MAX_LOG_MEDIA_COUNT, MAX_RECORD_COUNT } from '@sumbi/models/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RecordError, type SyncError } from '../../services/sync';
-import { getSyncErrorResolution } from '../../services/sync-error-resolution';
+import {
+  getSyncErrorResolution,
+  RecordError,
+  type SyncError,
+} from '../../services/sync';
 import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
 import {
   Button,

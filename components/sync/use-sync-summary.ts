@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SyncStatus } from '../../services/sync';
-import { omitDependentErrors } from '../../services/sync-error-resolution';
+import { omitDependentErrors, type SyncStatus } from '../../services/sync';
 import { useAppStore, type IconName } from '../common';
 
 type SummaryStatus = SyncStatus | 'expired';

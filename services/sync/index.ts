@@ -1,3 +1,7 @@
+export {
+  getSyncErrorResolution,
+  omitDependentErrors,
+} from './error-resolution';
 export { openOwnerStorage, type OwnerStorage } from './owner-storage';
 export type { RecordMap, RecordMaps } from './record-maps';
 export { RecordError } from './record-validation';

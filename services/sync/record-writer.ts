@@ -6,7 +6,7 @@ import {
   type RecordType,
   type UserRecord,
 } from '@sumbi/models/records';
-import { isUndefined, omitBy } from 'es-toolkit';
+import { compact, isUndefined, omitBy } from 'es-toolkit';
 import { pickChangedFields, pickFields } from './changed-fields';
 import type { Mutation } from './mutation';
 import {
@@ -46,6 +46,11 @@ export interface RecordWriter {
   patchRecord<Type extends PatchableType>(
     type: Type,
     original: UserRecord<Type>,
+    changes: Partial<UserRecord<Type>>,
+  ): void;
+  patchRecords<Type extends PatchableType>(
+    type: Type,
+    originals: UserRecord<Type>[],
     changes: Partial<UserRecord<Type>>,
   ): void;
   /** Deleting a log also deletes its media items. */
@@ -117,17 +122,18 @@ export function createRecordWriter({
     return saveRecords(type, [input])[0]!;
   }
 
-  function patchRecord(
+  /** Returns null if `input` changes no field. */
+  function createPatchMutation(
     type: RecordType,
     original: UserRecord,
     input: object,
-  ): void {
+  ): Mutation | null {
     const changedFields = pickChangedFields(
       original,
       parseRecord(type, { ...original, ...input }),
     );
     if (Object.keys(changedFields).length === 0) {
-      return;
+      return null;
     }
     const changes =
       'updatedAt' in original
@@ -136,9 +142,19 @@ export function createRecordWriter({
     const current =
       getRecords(type).get(getRecordId(type, original)) ?? original;
     const record = parseRecord(type, { ...current, ...changes });
-    enqueueMutations([
-      { id: createUuid(), type, operation: 'patch', changes, record },
-    ]);
+    return { id: createUuid(), type, operation: 'patch', changes, record };
+  }
+
+  function patchRecords(
+    type: RecordType,
+    originals: UserRecord[],
+    input: object,
+  ): void {
+    enqueueMutations(
+      compact(
+        originals.map(original => createPatchMutation(type, original, input)),
+      ),
+    );
   }
 
   function deleteRecords(type: RecordType, recordIds: string[]): void {
@@ -174,7 +190,7 @@ export function createRecordWriter({
         saveRecord(type, { ...record, ...corrections, id: createUuid() }),
       );
     }
-    patchRecord(type, current, {
+    patchRecords(type, [current], {
       ...pickFields(record, changedFields),
       ...pickChangedFields(record, { ...record, ...corrections }),
     });
@@ -184,7 +200,9 @@ export function createRecordWriter({
   return {
     saveRecord,
     saveRecords,
-    patchRecord,
+    patchRecord: (type, original, changes) =>
+      patchRecords(type, [original], changes),
+    patchRecords,
     deleteRecord: (type, recordId) => deleteRecords(type, [recordId]),
     deleteRecords,
 

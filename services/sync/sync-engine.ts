@@ -80,6 +80,10 @@ export function createSyncEngine({
     );
     if (page.epoch !== cursor?.epoch) {
       replica.startEpoch(page.epoch);
+      // A page from revision 0 is valid in any epoch, so the first pull need not repeat it.
+      if (!cursor) {
+        replica.applyChangePage(page);
+      }
       return 'newEpoch';
     }
     replica.applyChangePage(page);

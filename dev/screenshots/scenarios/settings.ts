@@ -30,6 +30,9 @@ export const account: Scenario = async ({
   await pressControl(t('settings.priorDives.title'));
   await captureScreen('settings-prior-dives');
   await pressControl(t('common.back'));
+  await pressControl(t('settings.signOut.title'));
+  await captureScreen('settings-sign-out');
+  await pressControl(t('common.cancel'));
   await pressControl(t('settings.deleteAccount.title'));
   await captureScreen('settings-delete-account');
 };

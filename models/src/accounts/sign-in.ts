@@ -33,3 +33,6 @@ export const sessionResponseSchema = z.object({
   profile: profileSchema,
 });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+
+/** The response of `GET /v1/accounts/:id/status`. */
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() });

@@ -1,5 +1,5 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import { createListSchema } from '../api';
 import { RECORD_SCHEMAS, RECORD_TYPES, type RecordType } from './record-types';
 
 function createChangeSchema(type: RecordType) {
@@ -18,8 +18,15 @@ const changeSchema = z.discriminatedUnion(
 );
 export type RecordChange = z.infer<typeof changeSchema>;
 
+/** A record type of a later release must not stop this release's sync. */
+const unknownTypeChangeSchema = z
+  .object({ type: z.string().refine(type => !(type in RECORD_SCHEMAS)) })
+  .transform(() => null);
+
 /** The response of `GET /v1/changes`. */
-export const changePageSchema = createListSchema(changeSchema).extend({
+export const changePageSchema = z.object({
+  items: z.array(changeSchema.or(unknownTypeChangeSchema)).transform(compact),
+  nextCursor: z.string().optional(),
   /** Revisions are comparable only within one epoch. Restoring a backup starts a new one. */
   epoch: z.string(),
   /** The `sinceRevision` of the next request. */

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
@@ -20,17 +21,23 @@ function getDateTimeAtOffset(time: Date, utcOffsetH: number): string {
     .slice(0, MINUTE_PRECISION_LENGTH);
 }
 
+/** Memoised because constructing a format is slow on Android's Hermes. */
+const getWallClockFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
 /** Returns the wall-clock time in the IANA zone `timeZone`, in the format of a log's `dateTime`. */
 export function getWallClockDateTime(time: Date, timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(time);
+  const parts = getWallClockFormat(timeZone).formatToParts(time);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(part => [part.type, part.value]),
   );

@@ -21,12 +21,20 @@ export const settings = {
   },
   signOut: {
     title: 'Sign out',
-    confirmTitle: 'Sign out before syncing?',
-    confirmMessage_one:
-      '{{count}} change is only on this phone. Signing out deletes it.',
-    confirmMessage_other:
-      '{{count}} changes are only on this phone. Signing out deletes them.',
-    confirm: 'Delete and sign out',
+    synced: {
+      title: 'Sign out of this phone?',
+      message:
+        'Your logbook stays in your account and is removed from this phone. You need a connection to sign in again.',
+      confirm: 'Sign out',
+    },
+    unsynced: {
+      title: 'Sign out before syncing?',
+      message_one:
+        '{{count, number}} change is only on this phone. Signing out deletes it.',
+      message_other:
+        '{{count, number}} changes are only on this phone. Signing out deletes them.',
+      confirm: 'Delete and sign out',
+    },
   },
   deleteAccount: {
     title: 'Delete account',

@@ -24,10 +24,18 @@ export const settings: Translation<typeof english> = {
   },
   signOut: {
     title: 'ログアウト',
-    confirmTitle: '同期せずにログアウトしますか？',
-    confirmMessage_other:
-      '{{count}}件の変更がこの端末にしかありません。ログアウトすると削除されます。',
-    confirm: '削除してログアウト',
+    synced: {
+      title: 'この端末からログアウトしますか？',
+      message:
+        'ログブックはアカウントに残り、この端末からは消去されます。再ログインにはインターネット接続が必要です。',
+      confirm: 'ログアウト',
+    },
+    unsynced: {
+      title: '同期せずにログアウトしますか？',
+      message_other:
+        '{{count, number}}件の変更がこの端末にしかありません。ログアウトすると削除されます。',
+      confirm: '削除してログアウト',
+    },
   },
   deleteAccount: {
     title: 'アカウントを削除',

@@ -24,10 +24,18 @@ export const settings: Translation<typeof english> = {
   },
   signOut: {
     title: '로그아웃',
-    confirmTitle: '동기화하지 않고 로그아웃할까요?',
-    confirmMessage_other:
-      '변경 {{count}}건이 이 휴대폰에만 있습니다. 로그아웃하면 삭제됩니다.',
-    confirm: '삭제하고 로그아웃',
+    synced: {
+      title: '이 휴대폰에서 로그아웃할까요?',
+      message:
+        '로그북은 계정에 그대로 남고 이 휴대폰에서만 지워집니다. 다시 로그인하려면 인터넷 연결이 필요합니다.',
+      confirm: '로그아웃',
+    },
+    unsynced: {
+      title: '동기화하지 않고 로그아웃할까요?',
+      message_other:
+        '변경 {{count, number}}건이 이 휴대폰에만 있습니다. 로그아웃하면 삭제됩니다.',
+      confirm: '삭제하고 로그아웃',
+    },
   },
   deleteAccount: {
     title: '계정 삭제',

@@ -24,10 +24,18 @@ export const settings: Translation<typeof english> = {
   },
   signOut: {
     title: '退出登录',
-    confirmTitle: '尚未同步，仍要退出吗？',
-    confirmMessage_other:
-      '有 {{count}} 项更改只保存在这部手机上，退出后将被删除。',
-    confirm: '删除并退出',
+    synced: {
+      title: '要在这部手机上退出登录吗？',
+      message:
+        '潜水日志会保留在你的账号中，并从这部手机上移除。再次登录需要联网。',
+      confirm: '退出登录',
+    },
+    unsynced: {
+      title: '尚未同步，仍要退出吗？',
+      message_other:
+        '有 {{count, number}} 项更改只保存在这部手机上，退出后将被删除。',
+      confirm: '删除并退出',
+    },
   },
   deleteAccount: {
     title: '删除账号',

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
 import type { Profile } from '../accounts';
-import type { Review } from '../reviews';
+import type { Review } from './review';
 
 /** Omits the reviews of blocked authors and the reader's own. `reader` is null for a guest. */
 export function filterReviews(

@@ -1,4 +1,4 @@
-import type { SyncError } from './sync';
+import type { SyncError } from './sync-errors';
 
 export interface SyncErrorResolution {
   cause:

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { filterReviews } from '.';
+import { filterReviews } from './filter';
 
 const READER = { id: 'reader', blockedAuthorIds: ['blocked'] };
 

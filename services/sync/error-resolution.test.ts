@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import {
   getSyncErrorResolution,
   omitDependentErrors,
-} from './sync-error-resolution';
+} from './error-resolution';
 
 test.each([
   ['diveLog', 'validationFailed', 'invalid', 'correct'],
