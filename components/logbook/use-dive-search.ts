@@ -1,6 +1,6 @@
 import { createDiveSearch, type NumberedDive } from '@sumbi/models/logbook';
 import { memoize } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { COUNTRY_NAMES } from '../../services/country-names';
 import type { CatalogState } from '../../stores/catalog-store';
 import { useAppStore } from '../common';
@@ -11,11 +11,33 @@ const getDiveSearch = memoize((spotsById: CatalogState['spotsById']) =>
   createDiveSearch(spotsById, COUNTRY_NAMES),
 );
 
-/** The dives that match `query`, from oldest to newest. */
+/** Yields to input and rendering before each task. Returns a function that cancels the remaining tasks. */
+function scheduleTasks(tasks: (() => void)[]): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleTask(index: number): void {
+    const runTask = tasks[index];
+    if (runTask) {
+      timer = setTimeout(() => {
+        runTask();
+        scheduleTask(index + 1);
+      }, 0);
+    }
+  }
+
+  scheduleTask(0);
+  return () => clearTimeout(timer);
+}
+
+/** The dives that match `query`, from oldest to newest. Indexing starts on mount, before the user types. */
 export function useDiveSearch(query: string): readonly NumberedDive[] {
   const dives = useNumberedDives();
-  const searchDives = useAppStore('catalog', state =>
+  const { listIndexingTasks, searchDives } = useAppStore('catalog', state =>
     getDiveSearch(state.spotsById),
+  );
+  useEffect(
+    () => scheduleTasks(listIndexingTasks(dives)),
+    [listIndexingTasks, dives],
   );
   return useMemo(() => searchDives(dives, query), [searchDives, dives, query]);
 }

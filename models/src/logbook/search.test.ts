@@ -7,9 +7,10 @@ const munseom = {
   regionName: { en: 'Jeju', ko: '제주' },
   aliases: [],
 };
-const searchDives = createDiveSearch(new Map([['kr-munseom', munseom]]), {
-  CW: { en: 'Curaçao' },
-});
+const createSearch = () =>
+  createDiveSearch(new Map([['kr-munseom', munseom]]), {
+    CW: { en: 'Curaçao' },
+  });
 const dives = createNumberedDives([
   { buddy: 'Instructor', notes: 'Strong current' },
   { notes: 'Night dive, no current' },
@@ -26,9 +27,24 @@ test.each([
   ['a buddy', 'INSTR', [1]],
   ['words of the spot and the notes', 'night munseom', [2]],
   ['a dive number', '#3', [3]],
+  ['a full-width dive number', '＃３', [3]],
   ['an absent word', 'wreck', []],
 ])('%s ("%s") finds the dives %j', (_name, query, expected) => {
-  expect(searchDives(dives, query).map(dive => dive.diveNumber)).toEqual(
-    expected,
-  );
+  const matches = createSearch().searchDives(dives, query);
+
+  expect(matches.map(dive => dive.diveNumber)).toEqual(expected);
+});
+
+test('a long logbook is indexed in several tasks', () => {
+  const manyDives = createNumberedDives(Array(250).fill({}));
+
+  expect(createSearch().listIndexingTasks(manyDives)).toHaveLength(3);
+});
+
+test('an indexed dive is not indexed again', () => {
+  const { listIndexingTasks } = createSearch();
+
+  listIndexingTasks(dives).forEach(runTask => runTask());
+
+  expect(listIndexingTasks(dives)).toEqual([]);
 });

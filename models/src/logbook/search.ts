@@ -1,14 +1,17 @@
-import { memoize } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import type { Spot } from '../catalog';
 import type { LocalizedText } from '../language';
 import type { DiveLog } from '../records';
 import { createQueryPredicate, createSearchText } from '../search';
+import { parseCount } from '../units';
 import type { NumberedDive } from './numbering';
 
+/** Small enough for a batch to fit in one frame without a JIT compiler. */
+const INDEX_BATCH_SIZE = 100;
+
 /**
- * Creates a function that keeps the dives matching a query, in their order. It searches the
- * spot, region and country in every language, and the buddy, notes, suit and gear.
- * "48" and "#48" also find dive number 48.
+ * Creates an index of the spot, region and country in every language, and of the buddy,
+ * notes, suit and gear.
  */
 export function createDiveSearch(
   spotsById: ReadonlyMap<string, Pick<Spot, 'name' | 'regionName' | 'aliases'>>,
@@ -39,19 +42,30 @@ export function createDiveSearch(
     return text;
   }
 
-  return function searchDives(
-    dives: readonly NumberedDive[],
-    query: string,
-  ): readonly NumberedDive[] {
-    const trimmedQuery = query.trim();
-    if (trimmedQuery === '') {
-      return dives;
-    }
-    const queriedNumber = Number(trimmedQuery.replace(/^#/, ''));
-    const hasTerms = createQueryPredicate(trimmedQuery, 'anywhere');
-    return dives.filter(
-      ({ log, diveNumber }) =>
-        diveNumber === queriedNumber || hasTerms(getLogText(log)),
-    );
+  return {
+    /** Each task indexes one batch. `searchDives` indexes any dive whose task has not run. */
+    listIndexingTasks(dives: readonly NumberedDive[]): (() => void)[] {
+      const unindexedDives = dives.filter(({ log }) => !textsByLog.has(log));
+      return chunk(unindexedDives, INDEX_BATCH_SIZE).map(
+        batch => () => batch.forEach(({ log }) => getLogText(log)),
+      );
+    },
+
+    /** Keeps the dives that match `query`, in their order. "48" and "#48" also find dive number 48. */
+    searchDives(
+      dives: readonly NumberedDive[],
+      query: string,
+    ): readonly NumberedDive[] {
+      const trimmedQuery = query.trim();
+      if (trimmedQuery === '') {
+        return dives;
+      }
+      const queriedNumber = parseCount(trimmedQuery.replace(/^[#＃]/, ''));
+      const hasTerms = createQueryPredicate(trimmedQuery, 'anywhere');
+      return dives.filter(
+        ({ log, diveNumber }) =>
+          diveNumber === queriedNumber || hasTerms(getLogText(log)),
+      );
+    },
   };
 }
