@@ -33,6 +33,7 @@ export function startBackgroundTasks(
     updateClock();
     refreshConditions();
     runTask(stores.records.getState().syncRecords());
+    runTask(stores.account.getState().checkAccountDeletion());
     runTask(stores.catalog.getState().refreshCatalog());
     runTask(stores.location.getState().refreshPosition());
     runTask(stores.ratings.getState().refreshRatings());

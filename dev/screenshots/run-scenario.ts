@@ -102,6 +102,8 @@ export async function runScenario(
         await page.goto(`${previewUrl}app.html?${query}`, {
           waitUntil: 'networkidle',
         });
+        // The network is also idle while the bundle is being evaluated.
+        await page.getByRole('button').first().waitFor();
       },
       pressControl: (name, role = 'button') =>
         page.getByRole(role, { name }).last().click(),
