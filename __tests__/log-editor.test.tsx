@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStores } from '../stores';
 import {
   fillFields,
@@ -148,6 +148,17 @@ describe('fields', () => {
     await openEditor([createLogInput({ suit: 'Semi-dry' })]);
 
     expect(await screen.findByLabelText('Suit')).toHaveDisplayValue('Semi-dry');
+  });
+
+  test('the equipment follows a change of activity', async () => {
+    await launchWithLogs(server, { name: 'LogEditor', params: {} }, [
+      createLogInput({ dateTime: '2026-03-01T09:00', suit: 'Semi-dry' }),
+      createLogInput({ dateTime: '2026-03-01T12:00', activity: 'snorkel' }),
+    ]);
+
+    await pressControl('Scuba', 'radio');
+
+    expect(screen.getByLabelText('Suit')).toHaveDisplayValue('Semi-dry');
   });
 
   test('the AL80 preset is 11.1 L', async () => {

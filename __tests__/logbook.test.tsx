@@ -82,6 +82,19 @@ test('a dive logged without signal is marked until it syncs', async () => {
   );
 });
 
+test('a dive logged on a network without internet says that it is saved on the phone', async () => {
+  const device = await openLogbook([]);
+  device.services.httpClient.defaults.adapter = () =>
+    Promise.reject(new Error('Network Error'));
+
+  await pressControl('Log your first dive');
+  await pickSpot('Munseom');
+  await fillFields({ 'Max depth': '18', 'Dive time': '45' });
+  await saveDive();
+
+  expect(await screen.findByText(/^Saved on this phone/)).toBeOnTheScreen();
+});
+
 test('a search keeps the matching dives and their numbers', async () => {
   await openLogbook([
     createLogInput({ dateTime: '2026-03-01T10:00' }),

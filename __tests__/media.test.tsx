@@ -1,5 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fillFields, launchWithLogs, saveDive } from './support/logbook-flow';
+import {
+  fillFields,
+  launchWithLogs,
+  pickDate,
+  saveDive,
+} from './support/logbook-flow';
 import { createLogInput, createPhotoInput } from './support/records';
 import { pressControl, renderApp, restartApp } from './support/render-app';
 import { setUpServerProcess } from './support/server-process';
@@ -168,6 +173,57 @@ describe('the editor', () => {
 
     await pressControl('Edit');
     await pressControl('Remove photo 1');
+    await saveDive();
+
+    expect(screen.queryByText('Photos and videos')).toBeNull();
+  });
+});
+
+describe('deleting a log that has an unfinished edit', () => {
+  async function deleteLogWithDraft() {
+    const log = createLogInput();
+    const params = { logId: log.id };
+    const device = await launchWithLogs(server, { name: 'LogEditor', params }, [
+      log,
+    ]);
+    await attachFiles(device, [PHOTO]);
+    await restartApp(device, { route: { name: 'Logbook' } });
+    await pressControl('Dive #1');
+    await pressControl('Delete dive');
+    await pressControl('Delete');
+    await screen.findByText('No dives yet');
+    return device;
+  }
+
+  test('deletes the files of that edit', async () => {
+    const device = await deleteLogWithDraft();
+
+    expect(device.media.files.size).toBe(0);
+  });
+
+  test('stops offering that edit', async () => {
+    await deleteLogWithDraft();
+
+    expect(screen.queryByText('You have an unfinished log.')).toBeNull();
+  });
+});
+
+describe('the editor of a rejected log', () => {
+  beforeEach(() => {
+    const log = createLogInput({ dateTime: '2999-01-01T10:00' });
+    const params = { logId: log.id, isSyncError: true };
+    return launchWithLogs(server, { name: 'LogEditor', params }, [log], {
+      mediaItem: [createPhotoInput(log.id)],
+    });
+  });
+
+  test('shows its photo', async () => {
+    expect(await findButton('Photo 1')).toBeOnTheScreen();
+  });
+
+  test('removes its photo', async () => {
+    await pressControl('Remove photo 1');
+    await pickDate('2026-03-01');
     await saveDive();
 
     expect(screen.queryByText('Photos and videos')).toBeNull();

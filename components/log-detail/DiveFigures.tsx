@@ -1,12 +1,13 @@
 import {
   getGasConsumptionLPerMin,
   getSurfaceIntervalMin,
+  type NumberedDive,
 } from '@sumbi/models/logbook';
-import type { DiveLog } from '@sumbi/models/records';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, useFormatter, type IconName } from '../common';
+import { useNumberedDives } from '../logbook';
 
 interface Figure {
   icon: IconName;
@@ -14,19 +15,14 @@ interface Figure {
   value: string;
 }
 
-interface DiveFiguresProps {
-  log: DiveLog;
-  previousLog: DiveLog | undefined;
-}
-
 /** The conditions and the computed figures that this dive has. */
-export function DiveFigures({ log, previousLog }: DiveFiguresProps) {
+export function DiveFigures({ dive }: { dive: NumberedDive }) {
   const { t } = useTranslation();
   const { formatMeasure, formatDuration } = useFormatter();
+  const dives = useNumberedDives();
+  const { log } = dive;
   const consumptionLPerMin = getGasConsumptionLPerMin(log);
-  const intervalMin = previousLog
-    ? getSurfaceIntervalMin(previousLog, log)
-    : null;
+  const intervalMin = getSurfaceIntervalMin(dive, dives);
 
   const figures = compact<Figure | false>([
     log.waterTempC !== null && {

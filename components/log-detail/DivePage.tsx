@@ -4,10 +4,11 @@ import type { DiveLog } from '@sumbi/models/records';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
-import { Notice, Section, Text, useAppStore } from '../common';
+import { Notice, Section, Text } from '../common';
 import { useLogSyncState } from '../logbook';
 import { MediaGallery } from '../media';
 import { SpeciesStrip, useCollection } from '../species';
+import { useSyncSummary } from '../sync';
 import { DiveDiagram } from './DiveDiagram';
 import { DiveFacts } from './DiveFacts';
 import { DiveFigures } from './DiveFigures';
@@ -40,7 +41,7 @@ function SpeciesSection({ log }: { log: DiveLog }) {
 function LogSyncNotice({ logId }: { logId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useAppStore('device', state => state.isOnline);
+  const { isBlocked } = useSyncSummary();
   const syncState = useLogSyncState(logId);
 
   if (syncState === 'rejected') {
@@ -56,8 +57,8 @@ function LogSyncNotice({ logId }: { logId: string }) {
       />
     );
   }
-  // Online, the log syncs at once, and a notice would only flash.
-  return syncState === 'pending' && !isOnline ? (
+  // While the server is reachable the log syncs at once, and a notice would only flash.
+  return syncState === 'pending' && isBlocked ? (
     <Notice
       icon="cloud-upload-outline"
       message={t('logbook.detail.savedOffline')}
@@ -65,12 +66,7 @@ function LogSyncNotice({ logId }: { logId: string }) {
   ) : null;
 }
 
-interface DivePageProps {
-  dive: NumberedDive;
-  previousLog: DiveLog | undefined;
-}
-
-export function DivePage({ dive, previousLog }: DivePageProps) {
+export function DivePage({ dive }: { dive: NumberedDive }) {
   const { t } = useTranslation();
   const { log } = dive;
   return (
@@ -78,7 +74,7 @@ export function DivePage({ dive, previousLog }: DivePageProps) {
       <DiveHeading dive={dive} />
       <LogSyncNotice logId={log.id} />
       <DiveDiagram log={log} />
-      <DiveFigures log={log} previousLog={previousLog} />
+      <DiveFigures dive={dive} />
       <DiveFacts log={log} />
       {log.notes !== null && (
         <Section title={t('logbook.fields.notes')}>

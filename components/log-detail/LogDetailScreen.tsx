@@ -1,9 +1,10 @@
 import type { NumberedDive } from '@sumbi/models/logbook';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, useAppStore, useTrySave } from '../common';
+import { Screen, useAppStore, useStores, useTrySave } from '../common';
 import { DiveNotFound, useNumberedDives } from '../logbook';
 import type { ScreenProps } from '../navigation';
+import { deleteLog } from './delete-log';
 import { DivePage } from './DivePage';
 import { LogActions } from './LogActions';
 import { PagerControls } from './PagerControls';
@@ -15,7 +16,7 @@ export function LogDetailScreen({
 }: ScreenProps<'LogDetail'>) {
   const { t } = useTranslation();
   const trySave = useTrySave();
-  const deleteRecord = useAppStore('records', state => state.deleteRecord);
+  const stores = useStores();
   const showToast = useAppStore('toast', state => state.showToast);
   const [isClosing, setIsClosing] = useState(false);
   const { logId } = route.params;
@@ -23,22 +24,22 @@ export function LogDetailScreen({
   const index = dives.findIndex(({ log }) => log.id === logId);
   const dive = dives[index];
 
-  const deleteLog = useCallback(() => {
-    if (trySave(() => deleteRecord('diveLog', logId))) {
+  const handleDelete = useCallback(() => {
+    if (trySave(() => deleteLog(stores, logId))) {
       setIsClosing(true);
       showToast({ message: t('logbook.deletion.done') });
       navigation.goBack();
     }
-  }, [trySave, deleteRecord, logId, showToast, t, navigation]);
+  }, [trySave, stores, logId, showToast, t, navigation]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
       // From iOS 26 the back gesture covers the whole screen, where it would take the pager's swipes.
       fullScreenGestureEnabled: false,
       headerRight: () =>
-        dive && <LogActions dive={dive} onDelete={deleteLog} />,
+        dive && <LogActions dive={dive} onDelete={handleDelete} />,
     });
-  }, [navigation, dive, deleteLog]);
+  }, [navigation, dive, handleDelete]);
 
   if (!dive) {
     return isClosing ? <Screen /> : <DiveNotFound />;
@@ -54,7 +55,7 @@ export function LogDetailScreen({
   return (
     <Screen>
       <SwipePager key={logId} {...pageHandlers}>
-        <DivePage dive={dive} previousLog={dives[index - 1]?.log} />
+        <DivePage dive={dive} />
       </SwipePager>
       {dives.length > 1 && (
         <PagerControls

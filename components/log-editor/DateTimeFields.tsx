@@ -13,6 +13,7 @@ import { FieldRow } from './FieldRow';
 import type { LogFormController } from './use-log-form';
 
 const MODES = ['date', 'time'] as const;
+const MIN_FIELD_WIDTHS = [180, 130];
 const ICONS = {
   date: 'calendar-blank-outline',
   time: 'clock-outline',
@@ -42,7 +43,7 @@ export function DateTimeFields({ form }: { form: LogFormController }) {
       collapsable={false}
       style={styles.fields}
     >
-      <FieldRow>
+      <FieldRow minWidths={MIN_FIELD_WIDTHS}>
         {MODES.map(mode => (
           <SelectField
             key={mode}

@@ -7,7 +7,7 @@ import {
 import { compact, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../common';
+import { Section, useFormatter } from '../common';
 import { formatGasMix, useNumberedDives } from '../logbook';
 import { FieldRow } from './FieldRow';
 import { LogInput } from './LogInput';
@@ -18,6 +18,7 @@ const WETSUIT_THICKNESSES_MM = [3, 5, 7];
 
 function GasFields({ form }: { form: LogFormController }) {
   const { t } = useTranslation();
+  const { units } = useFormatter();
   return (
     <>
       <FieldRow>
@@ -31,6 +32,7 @@ function GasFields({ form }: { form: LogFormController }) {
       <NumberInput
         form={form}
         field="tankL"
+        hint={units === 'imperial' ? t('logEditor.tankHint') : undefined}
         presets={TANK_PRESETS.map(({ name, tankL }) => ({
           label: name,
           text: String(tankL),
@@ -65,7 +67,7 @@ export function EquipmentFields({ form }: { form: LogFormController }) {
 
   return (
     <Section title={t('logEditor.equipment')}>
-      {hasGasFields(form.source, form.values.activity) && (
+      {hasGasFields(form.draft.source, form.values.activity) && (
         <GasFields form={form} />
       )}
       <LogInput

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ACTIVITIES } from '@sumbi/models/catalog';
+import { getActivityChanges } from '@sumbi/models/logbook';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup, Field, SelectField } from '../common';
-import { useDescribeSpot } from '../logbook';
+import { useDescribeSpot, useNumberedDives } from '../logbook';
 import { DateTimeFields } from './DateTimeFields';
 import { FieldRow } from './FieldRow';
 import { NumberInput } from './NumberInput';
@@ -19,7 +20,8 @@ export function EssentialFields({ form, editorKey }: EssentialFieldsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const describeSpot = useDescribeSpot();
-  const { values } = form;
+  const dives = useNumberedDives();
+  const { draft, values } = form;
   const { spotId } = values;
 
   return (
@@ -48,7 +50,9 @@ export function EssentialFields({ form, editorKey }: EssentialFieldsProps) {
               role="radio"
               label={t(`catalog.activities.${activity}`)}
               isSelected={activity === values.activity}
-              onPress={() => form.changeValues({ activity })}
+              onPress={() =>
+                form.changeValues(getActivityChanges(draft, activity, dives))
+              }
             />
           ))}
         </ChipGroup>

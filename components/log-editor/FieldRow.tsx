@@ -1,16 +1,28 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-const MIN_FIELD_WIDTH = 100;
+const DEFAULT_MIN_WIDTH = 100;
 
-/** Fields of equal width side by side. They wrap when large text leaves too little room. */
-export function FieldRow({ children }: PropsWithChildren) {
+interface FieldRowProps {
+  /** By field, at the default text size. Without it the fields have equal widths. */
+  minWidths?: number[];
+}
+
+/** Fields side by side. They wrap when large text leaves too little width. */
+export function FieldRow({
+  minWidths = [],
+  children,
+}: PropsWithChildren<FieldRowProps>) {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  const getCellStyle = (index: number) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: (minWidths[index] ?? DEFAULT_MIN_WIDTH) * fontScale,
+  });
   return (
     <View style={styles.row}>
-      {Children.map(children, child => (
-        <View style={cellStyle}>{child}</View>
+      {Children.map(children, (child, index) => (
+        <View style={getCellStyle(index)}>{child}</View>
       ))}
     </View>
   );

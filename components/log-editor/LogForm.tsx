@@ -62,7 +62,7 @@ export function LogForm({
 
   const form = useLogForm({ initialDraft, serverErrors, onSubmit: submitLog });
   useReceiveSelection({ navigation, route }, form);
-  const { values } = form;
+  const { draft } = form;
   const mediaDraft = useMediaDraft(getDraftKey(target));
   const hasChanges =
     (form.hasChanges || mediaDraft.hasChanges) && savedLogId === undefined;
@@ -76,7 +76,7 @@ export function LogForm({
 
   function submitLog(log: DiveLog): void {
     trySave(() => {
-      const id = saveLog(stores.records.getState(), target, form.source, log);
+      const id = saveLog(stores.records.getState(), target, draft.source, log);
       mediaDraft.saveChanges(id);
       removeDraft();
       setSavedLogId(id);
@@ -87,11 +87,11 @@ export function LogForm({
     if (storage) {
       trySave(() =>
         hasChanges
-          ? writeLogDraft(storage, target, { ...initialDraft, values })
+          ? writeLogDraft(storage, target, draft)
           : removeLogDraft(storage, target),
       );
     }
-  }, [storage, target, initialDraft, values, hasChanges, trySave]);
+  }, [storage, target, draft, hasChanges, trySave]);
 
   // An effect, because the guard must first render without changes.
   useEffect(() => {
@@ -138,8 +138,9 @@ export function LogForm({
         <EssentialFields form={form} editorKey={route.key} />
         <DetailFields form={form} />
         <SpeciesField form={form} editorKey={route.key} />
-        <MediaField draftKey={getDraftKey(target)} logId={logId} />
-        <EquipmentFields form={form} />
+        <MediaField target={target} />
+        {/* The key reloads the uncontrolled inputs, whose values can follow the activity. */}
+        <EquipmentFields key={draft.values.activity} form={form} />
       </View>
       <DiscardChangesGuard hasChanges={hasChanges} onDiscard={removeDraft} />
     </ScrollScreen>

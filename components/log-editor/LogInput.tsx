@@ -22,6 +22,7 @@ export interface LogInputProps extends Omit<TextInputProps, 'style'> {
   /** Receives the focus when the return key is pressed. */
   nextField?: FormField;
   suffix?: string;
+  hint?: string;
   /** Chips below a field that spans the page. */
   presets?: Preset[];
 }

@@ -53,6 +53,10 @@ export function useLogForm({
     },
   });
   const { values, errors, touched, submitCount, setValues } = formik;
+  const draft = useMemo(
+    () => ({ source, units, values }),
+    [source, units, values],
+  );
 
   function getError(field: FormField): string | undefined {
     const isChanged = values[field] !== sourceValues[field];
@@ -77,7 +81,7 @@ export function useLogForm({
 
   return {
     ...fieldRefs,
-    source,
+    draft,
     values,
     hasChanges: !isEqual(values, sourceValues),
     getError,

@@ -7,6 +7,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getDraftKey, type DraftTarget } from '../../services/log-drafts';
 import { applyDraft, EMPTY_DRAFT } from '../../services/media';
 import {
   createThemedStyles,
@@ -28,7 +29,7 @@ import { MediaCell, MediaGrid } from './MediaGrid';
 import { MediaSourceSheet } from './MediaSourceSheet';
 import { MediaTile } from './MediaTile';
 import { OVERLAY_COLOR } from './overlay-color';
-import { useLogMedia } from './use-log-media';
+import { useLogMedia, useRejectedMedia } from './use-log-media';
 import { useMediaDraft } from './use-media-draft';
 import { useMediaPicker } from './use-media-picker';
 
@@ -64,26 +65,26 @@ function AddTile({ isBusy, onPress }: { isBusy: boolean; onPress(): void }) {
   );
 }
 
-interface MediaFieldProps {
-  /** Identifies the editor's draft across launches. `useMediaDraft` takes the same key. */
-  draftKey: string;
-  /** Undefined for a new log. */
-  logId?: string;
-}
-
-export function MediaField({ draftKey, logId }: MediaFieldProps) {
+/** The editor saves or discards its changes through `useMediaDraft`. */
+export function MediaField({ target }: { target: DraftTarget }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const trySave = useTrySave();
   const { openSystemSettings } = useDeviceServices();
+  const draftKey = getDraftKey(target);
   const draft = useAppStore('media', state => state.drafts[draftKey]);
   const removeItem = useAppStore('media', state => state.removeItem);
   const { isPicking } = useMediaDraft(draftKey);
   const { errors, openPicker } = useMediaPicker(draftKey);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const items = applyDraft(useLogMedia(logId), draft ?? EMPTY_DRAFT);
+  const savedItems = useLogMedia(target.logId);
+  const rejectedItems = useRejectedMedia(target);
+  const items = applyDraft(
+    [...savedItems, ...rejectedItems],
+    draft ?? EMPTY_DRAFT,
+  );
   // Negative if another phone adds items while the editor is open.
   const remainingCount = MAX_LOG_MEDIA_COUNT - items.length;
 

@@ -1,5 +1,7 @@
 import type { MediaItem } from '@sumbi/models/records';
 import { groupBy, sortBy } from 'es-toolkit';
+import { useShallow } from 'zustand/react/shallow';
+import type { DraftTarget } from '../../services/log-drafts';
 import type { RecordMap } from '../../services/sync';
 import { useAppStore } from '../common';
 
@@ -26,4 +28,20 @@ export function useLogMedia(logId: string | undefined): MediaItem[] {
     logId ? getItemsByLogId(records.mediaItem)[logId] : undefined,
   );
   return items ?? NO_ITEMS;
+}
+
+/** Returns the items that were rejected with a log. Saving its correction resubmits them. */
+export function useRejectedMedia({
+  logId,
+  isSyncError,
+}: DraftTarget): MediaItem[] {
+  return useAppStore(
+    'records',
+    useShallow(({ syncErrors }) =>
+      syncErrors
+        .filter(syncError => syncError.type === 'mediaItem')
+        .map(syncError => syncError.record)
+        .filter(item => isSyncError && item.logId === logId),
+    ),
+  );
 }

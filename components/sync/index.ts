@@ -1,3 +1,4 @@
 export * from './FirstSyncPlaceholder';
 export * from './SyncNotice';
 export * from './SyncScreen';
+export { useSyncSummary } from './use-sync-summary';

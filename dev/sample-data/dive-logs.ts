@@ -123,7 +123,7 @@ export function createSampleLogs(
       startPressureBar: 200,
       endPressureBar: 50 + (index % 3) * 5,
       oxygenPercent: trip.oxygenPercent,
-      gear: trip.hasDepthProfiles ? 'Dive computer, torch, SMB' : null,
+      gear: trip.hasDepthProfiles ? 'Dive computer, light, SMB' : null,
       buddy: trip.buddy,
       notes: SAMPLE_NOTES[index % SAMPLE_NOTES.length],
       speciesIds: spot.speciesIds.slice(

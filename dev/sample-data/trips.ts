@@ -166,10 +166,10 @@ export const OVERRIDES_BY_SPOT_ID: Record<string, Partial<DiveLog>> = {
 
 /** Assigned to the dives in rotation. */
 export const SAMPLE_NOTES = [
-  'Relaxed dive. Spent the safety stop practising hovering.',
+  'Relaxed dive. Spent the safety stop practicing hovering.',
   null,
   'Light current at the start, slack by the turn.',
-  'Slow to equalise on the way down, fine after 6 m.',
+  'Slow to equalize on the way down, fine after 6 m.',
   null,
   'Could drop a kilo next time.',
   'Choppy on the surface, calm below.',

@@ -1,8 +1,14 @@
-import { pick, uniqBy } from 'es-toolkit';
+import { isEqual, pick, uniqBy } from 'es-toolkit';
 import type { Activity } from '../catalog';
 import type { Language } from '../language';
 import { getWallClockDateTime, type DiveLog } from '../records';
-import type { LogFormSource } from './form';
+import {
+  createLogDraft,
+  isSavedLog,
+  type LogDraft,
+  type LogFormSource,
+  type LogFormValues,
+} from './form';
 import type { NumberedDive } from './numbering';
 import { createLogSpot, type DiveSpot } from './spots';
 import {
@@ -14,6 +20,11 @@ import {
 
 /** A diver who logs straight after surfacing started about this long ago. */
 const DEFAULT_ELAPSED_MIN = 60;
+const DEFAULT_SURFACE_INTERVAL_MIN = 60;
+/** Logs that are entered within this time of each other form a series. */
+const SERIES_TIMEOUT_MS = 15 * 60_000;
+/** An older dive that was saved moments ago more likely comes from an import. */
+const MAX_SERIES_AGE_MIN = 7 * 24 * 60;
 const SUGGESTION_DIVE_COUNT = 100;
 const SUGGESTION_COUNT = 5;
 
@@ -31,8 +42,6 @@ const SAME_DAY_FIELDS = [
   'spotName',
   'countryCode',
   'buddy',
-  'waterTempC',
-  'visibilityM',
 ] as const;
 
 interface DefaultsContext {
@@ -53,7 +62,10 @@ function getCurrentDateTime(
     : getDeviceDateTime(now);
 }
 
-/** Returns the time at the spot one hour ago, moved towards the present so that it follows the latest dive. */
+/**
+ * Returns the time at the spot one hour ago, but not before the latest dive ended. While the
+ * user enters a series of past dives, returns one surface interval after the latest of them.
+ */
 export function getDefaultDateTime(
   spotId: string | undefined,
   context: DefaultsContext,
@@ -61,11 +73,19 @@ export function getDefaultDateTime(
   const currentDateTime = getCurrentDateTime(spotId, context);
   const typicalStart = addMinutes(currentDateTime, -DEFAULT_ELAPSED_MIN);
   const latestLog = context.dives.at(-1)?.log;
-  const latestEnd = latestLog && getEndDateTime(latestLog);
-  if (!latestEnd || latestEnd <= typicalStart) {
+  if (!latestLog) {
     return typicalStart;
   }
-  return latestEnd < currentDateTime ? latestEnd : currentDateTime;
+  const latestEnd = getEndDateTime(latestLog);
+  if (latestEnd > typicalStart) {
+    return latestEnd < currentDateTime ? latestEnd : currentDateTime;
+  }
+  const seriesStart = addMinutes(latestEnd, DEFAULT_SURFACE_INTERVAL_MIN);
+  const isSeries =
+    context.now.getTime() - Date.parse(latestLog.createdAt) <
+      SERIES_TIMEOUT_MS &&
+    latestEnd > addMinutes(currentDateTime, -MAX_SERIES_AGE_MIN);
+  return isSeries && seriesStart < typicalStart ? seriesStart : typicalStart;
 }
 
 function getDefaultActivity(
@@ -78,9 +98,17 @@ function getDefaultActivity(
     : spotActivities[0] ?? activity;
 }
 
+function getLatestEquipment(
+  dives: readonly NumberedDive[],
+  activity: Activity,
+): Partial<DiveLog> {
+  const dive = dives.filter(({ log }) => log.activity === activity).at(-1);
+  return dive ? pick(dive.log, EQUIPMENT_FIELDS) : {};
+}
+
 /**
  * Returns the initial values of a new log. Equipment comes from the latest dive of the same
- * activity. The spot, buddy and conditions come from the latest dive if that was today.
+ * activity. The spot and buddy come from the latest dive if the new one is on the same day.
  */
 export function createLogDefaults(
   { id, spot, language }: { id: string; spot?: DiveSpot; language: Language },
@@ -88,21 +116,43 @@ export function createLogDefaults(
 ): LogFormSource {
   const latestLog = context.dives.at(-1)?.log;
   const activity = getDefaultActivity(latestLog, spot?.activities);
-  const equipmentLog = context.dives
-    .filter(({ log }) => log.activity === activity)
-    .at(-1)?.log;
   const isSameDay =
     latestLog &&
     getDate(latestLog.dateTime) ===
-      getDate(getCurrentDateTime(latestLog.spotId, context));
+      getDate(getDefaultDateTime(latestLog.spotId, context));
 
   const defaults = {
-    ...(equipmentLog && pick(equipmentLog, EQUIPMENT_FIELDS)),
+    ...getLatestEquipment(context.dives, activity),
     ...(isSameDay && pick(latestLog, SAME_DAY_FIELDS)),
     ...(spot && createLogSpot(spot, language)),
   };
   const dateTime = getDefaultDateTime(defaults.spotId, context);
   return { ...defaults, id, activity, dateTime };
+}
+
+/** Returns the values that change with the activity. A new log's equipment follows it unless the user edited that. */
+export function getActivityChanges(
+  { source, units, values }: LogDraft,
+  activity: Activity,
+  dives: readonly NumberedDive[],
+): Partial<LogFormValues> {
+  function formatEquipment(equipmentActivity: Activity) {
+    const equipmentSource = {
+      ...pick(source, ['id', 'dateTime', 'activity']),
+      ...getLatestEquipment(dives, equipmentActivity),
+    };
+    return pick(
+      createLogDraft(equipmentSource, units).values,
+      EQUIPMENT_FIELDS,
+    );
+  }
+
+  const hasDefaultEquipment =
+    !isSavedLog(source) &&
+    isEqual(pick(values, EQUIPMENT_FIELDS), formatEquipment(values.activity));
+  return hasDefaultEquipment
+    ? { activity, ...formatEquipment(activity) }
+    : { activity };
 }
 
 /** Returns a few distinct texts of the latest dives, such as buddy names, most recent first. */

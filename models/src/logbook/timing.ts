@@ -1,4 +1,5 @@
 import { getWallClockDateTime, type DiveLog } from '../records';
+import type { NumberedDive } from './numbering';
 
 const MS_PER_MINUTE = 60_000;
 /** After a day on the surface, a dive no longer counts as repetitive. */
@@ -33,14 +34,25 @@ export function getEndDateTime({ dateTime, durationMin }: TimedDive): string {
   return addMinutes(dateTime, durationMin);
 }
 
-/** Null if the dives overlap or are more than 24 hours apart. */
+const isSubmerged = ({ log }: NumberedDive) => log.activity !== 'snorkel';
+
+/**
+ * Returns the time since the previous dive ended, in which snorkeling counts as surface time.
+ * Null if the dives overlap or are more than 24 hours apart. `dives` is ordered from oldest to newest.
+ */
 export function getSurfaceIntervalMin(
-  previousDive: TimedDive,
-  dive: TimedDive,
+  dive: NumberedDive,
+  dives: readonly NumberedDive[],
 ): number | null {
+  const previousDive = dives
+    .filter(other => other.diveNumber < dive.diveNumber && isSubmerged(other))
+    .at(-1);
+  if (!previousDive || !isSubmerged(dive)) {
+    return null;
+  }
   const intervalMin =
-    (convertToUtcDate(dive.dateTime).getTime() -
-      convertToUtcDate(getEndDateTime(previousDive)).getTime()) /
+    (convertToUtcDate(dive.log.dateTime).getTime() -
+      convertToUtcDate(getEndDateTime(previousDive.log)).getTime()) /
     MS_PER_MINUTE;
   return intervalMin > 0 && intervalMin <= MAX_SURFACE_INTERVAL_MIN
     ? intervalMin

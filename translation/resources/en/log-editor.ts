@@ -11,6 +11,7 @@ export const logEditor = {
   minuteUnit: 'min',
   details: 'Details (optional)',
   equipment: 'Equipment',
+  tankHint: 'Water volume, not cubic feet: an 80 ft³ AL80 is 11.1 L.',
   wetsuit: '{{thicknessMm}} mm wetsuit',
   drysuit: 'Drysuit',
   addSpecies: 'Add marine life',
@@ -18,7 +19,7 @@ export const logEditor = {
   placeholders: {
     buddy: 'Names, separated by commas',
     notes: 'What do you want to remember?',
-    gear: 'Computer, camera, torch…',
+    gear: 'Computer, camera, light…',
   },
   draftRestored: 'This is your unfinished log.',
   startOver: 'Start over',

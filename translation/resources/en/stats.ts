@@ -7,7 +7,7 @@ export const stats = {
     dives: 'Dives',
     bottomTime: 'Bottom time',
     deepest: 'Deepest',
-    countries: 'Destinations',
+    countries: 'Countries or regions visited',
     species: 'Species',
     spots: 'Spots',
     achievements: 'Badges',

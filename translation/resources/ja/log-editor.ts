@@ -14,6 +14,7 @@ export const logEditor: Translation<typeof english> = {
   minuteUnit: '分',
   details: '詳細（任意）',
   equipment: '器材',
+  tankHint: 'ft³ではなく内容積です。80 ft³のAL80は11.1 Lです。',
   wetsuit: '{{thicknessMm}}mmウエット',
   drysuit: 'ドライスーツ',
   addSpecies: '生き物を追加',

@@ -10,7 +10,7 @@ export const stats: Translation<typeof english> = {
     dives: '総本数',
     bottomTime: '総潜水時間',
     deepest: '最大水深',
-    countries: '国・地域',
+    countries: '訪問国・地域',
     species: '生きもの',
     spots: 'ポイント',
     achievements: '実績',

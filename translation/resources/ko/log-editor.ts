@@ -14,6 +14,7 @@ export const logEditor: Translation<typeof english> = {
   minuteUnit: '분',
   details: '상세 정보(선택)',
   equipment: '장비',
+  tankHint: 'ft³가 아닌 내용적입니다. 80 ft³인 AL80은 11.1 L입니다.',
   wetsuit: '{{thicknessMm}}mm 웻슈트',
   drysuit: '드라이슈트',
   addSpecies: '생물 추가',

@@ -10,7 +10,7 @@ export const stats: Translation<typeof english> = {
     dives: '총 다이빙',
     bottomTime: '총 잠수 시간',
     deepest: '최대 수심',
-    countries: '국가·지역',
+    countries: '방문 국가·지역',
     species: '수집한 생물',
     spots: '포인트',
     achievements: '업적',

@@ -14,6 +14,7 @@ export const logEditor: Translation<typeof english> = {
   minuteUnit: '分钟',
   details: '详细信息（选填）',
   equipment: '装备',
+  tankHint: '请填水容积而非立方英尺：80 ft³ 的 AL80 为 11.1 L。',
   wetsuit: '{{thicknessMm}}mm 湿衣',
   drysuit: '干衣',
   addSpecies: '添加海洋生物',

@@ -10,7 +10,7 @@ export const stats: Translation<typeof english> = {
     dives: '潜水次数',
     bottomTime: '水下总时长',
     deepest: '最大深度',
-    countries: '国家和地区',
+    countries: '到访国家/地区',
     species: '已收集生物',
     spots: '潜点',
     achievements: '成就',
