@@ -10,6 +10,8 @@ import type {
 } from '../components/common/native-components';
 import { NativeMapView } from './NativeMapView';
 
+jest.useFakeTimers();
+
 const mockAnimateToRegion = jest.fn();
 
 jest.mock('react-native-maps', () => {
@@ -27,6 +29,7 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MockMapView, Marker: 'Marker' };
 });
 
+const VISIBLE_REGION = { lat: 33, lon: 126, latDelta: 4, lonDelta: 2 };
 const JEJU = { lat: 33, lon: 126, latDelta: 2, lonDelta: 2 };
 const FIJI = { lat: -17, lon: 179, latDelta: 4, lonDelta: 4 };
 const NATIVE_FIJI = {
@@ -85,9 +88,7 @@ beforeEach(() => {
 test('the visible region is reported once the map is ready', async () => {
   const onRegionChange = jest.fn();
   await renderReadyMap({ onRegionChange });
-  expect(onRegionChange.mock.calls).toEqual([
-    [{ lat: 33, lon: 126, latDelta: 4, lonDelta: 2 }],
-  ]);
+  expect(onRegionChange.mock.calls).toEqual([[VISIBLE_REGION]]);
 });
 
 test('the end of a pan reports the new region', async () => {
@@ -99,7 +100,7 @@ test('the end of a pan reports the new region', async () => {
 
 test('a ready map animates at once', async () => {
   const ref = await renderReadyMap();
-  ref.current?.animateToRegion(FIJI);
+  act(() => ref.current?.animateToRegion(FIJI));
   expect(mockAnimateToRegion.mock.calls).toEqual([[NATIVE_FIJI, 400]]);
 });
 
@@ -109,6 +110,27 @@ test('an early animation waits for both loading and layout', async () => {
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
   await emitLayout();
   expect(mockAnimateToRegion.mock.calls).toEqual([[NATIVE_FIJI, 400]]);
+});
+
+async function startAnimation() {
+  const onRegionChange = jest.fn();
+  const ref = await renderReadyMap({ onRegionChange });
+  onRegionChange.mockClear();
+  act(() => ref.current?.animateToRegion(FIJI));
+  return onRegionChange;
+}
+
+test('a move that emits no event still reports the visible region', async () => {
+  const onRegionChange = await startAnimation();
+  await act(async () => jest.runOnlyPendingTimers());
+  expect(onRegionChange.mock.calls).toEqual([[VISIBLE_REGION]]);
+});
+
+test('a move that emits its event is reported once', async () => {
+  const onRegionChange = await startAnimation();
+  await emitMapEvent('onRegionChangeComplete', NATIVE_FIJI);
+  await act(async () => jest.runOnlyPendingTimers());
+  expect(onRegionChange.mock.calls).toEqual([[FIJI]]);
 });
 
 test('a press on the map reports its position', async () => {

@@ -19,6 +19,7 @@ import {
 import { NativeMapMarker } from './NativeMapMarker';
 
 const ANIMATION_DURATION_MS = 400;
+const REGION_EVENT_TIMEOUT_MS = 600;
 
 export function NativeMapView({
   ref,
@@ -31,39 +32,63 @@ export function NativeMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const pendingRegionRef = useRef<MapRegion>(undefined);
+  const [unreportedRegion, setUnreportedRegion] = useState<MapRegion>();
   const [isMapLoaded, setIsMapLoaded] = useState(false);
   const [hasSize, setHasSize] = useState(false);
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   // Google Maps can load before its layout, and then throws when fitted to a region.
   const isReady = isMapLoaded && hasSize;
 
+  function handleRegionChange(region: MapRegion) {
+    setUnreportedRegion(undefined);
+    onRegionChange?.(region);
+  }
+
   function animateToRegion(region: MapRegion) {
     if (isReady) {
       mapRef.current?.animateToRegion(toNativeRegion(region), durationMs);
+      setUnreportedRegion(region);
     } else {
       pendingRegionRef.current = region;
     }
   }
   useImperativeHandle(ref, () => ({ animateToRegion }));
 
+  const reportVisibleRegion = useEffectEvent(() => {
+    // This rejects if the map has unmounted.
+    mapRef.current
+      ?.getMapBoundaries()
+      .then(
+        boundingBox => handleRegionChange(fromBoundingBox(boundingBox)),
+        noop,
+      );
+  });
+
   const handleReady = useEffectEvent(() => {
     if (pendingRegionRef.current) {
       animateToRegion(pendingRegionRef.current);
       pendingRegionRef.current = undefined;
+    } else {
+      // Apple Maps may emit no event for the initial region.
+      reportVisibleRegion();
     }
-    // Apple Maps may emit no event for the initial region. This rejects if the map has unmounted.
-    mapRef.current
-      ?.getMapBoundaries()
-      .then(
-        boundingBox => onRegionChange?.(fromBoundingBox(boundingBox)),
-        noop,
-      );
   });
   useEffect(() => {
     if (isReady) {
       handleReady();
     }
   }, [isReady]);
+
+  // Apple Maps does not animate to a distant region, and react-native-maps then drops the event.
+  useEffect(() => {
+    if (unreportedRegion) {
+      const timer = setTimeout(
+        () => reportVisibleRegion(),
+        REGION_EVENT_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [unreportedRegion]);
 
   return (
     <View style={[style, !isInteractive && styles.static]}>
@@ -83,7 +108,7 @@ export function NativeMapView({
         }
         onMapReady={() => setIsMapLoaded(true)}
         onRegionChangeComplete={region =>
-          onRegionChange?.(fromNativeRegion(region))
+          handleRegionChange(fromNativeRegion(region))
         }
         onPress={({ nativeEvent: { coordinate } }) =>
           onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
