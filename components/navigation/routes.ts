@@ -13,7 +13,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  SpotDetail: { spotId: string };
+  /** `forecastDate` selects a day of the forecast. */
+  SpotDetail: { spotId: string; forecastDate?: string };
   Recommendations: undefined;
   Favorites: undefined;
   Reviews: { spotId: string };
