@@ -65,6 +65,16 @@ test('a newer summary replaces the values of an opened spot', async () => {
   expect(getState().viewsBySpotId.get('reef').score).toBe(75);
 });
 
+test('opening a spot whose summary is unchanged keeps the views', async () => {
+  const { getState } = await setUpStore({ listed: NEWER_SCORING_75 });
+  await getState().refreshSummaries();
+  const { viewsBySpotId } = getState();
+
+  await getState().refreshDetails('reef');
+
+  expect(getState().viewsBySpotId).toBe(viewsBySpotId);
+});
+
 test('summaries survive a restart', async () => {
   const { getState, createStore } = await setUpStore();
 

@@ -10,6 +10,7 @@ import {
   type ConditionsView,
   type WeatherSource,
 } from '@sumbi/models/conditions';
+import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { RequestError, type ApiClient } from '../services/api-client';
 import {
@@ -121,10 +122,11 @@ export function createConditionsStore({
         conditionsSchema,
       );
       setDetails(details);
-      mergeSummaries({
-        items: [conditionsSummarySchema.parse(details)],
-        source: details.source,
-      });
+      const summary = conditionsSummarySchema.parse(details);
+      // Merging rewrites the stored list and renders every pin and row again.
+      if (!isEqual(summary, summariesBySpotId.get(spotId))) {
+        mergeSummaries({ items: [summary], source: details.source });
+      }
       storage.writeDetails(details);
       return 'loaded';
     }

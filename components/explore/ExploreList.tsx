@@ -20,7 +20,7 @@ import {
 import { SortButton } from './SortButton';
 import type { ExploreResults } from './use-explore-results';
 
-/** They precede the catalogue's spots and are not virtualised. */
+/** My Spots precede the catalogue's spots and are not virtualised. */
 const MAX_LISTED_MY_SPOT_COUNT = 3;
 
 export const ExploreList = memo(function ExploreListContent({

@@ -17,7 +17,7 @@ interface MapControlsProps {
   onLocate(position: Position): void;
 }
 
-/** What floats over the bottom of the map: notices, the result count and the locate button. */
+/** The overlay at the bottom of the map: notices, the result count and the locate button. */
 export function MapControls({ results, onLocate }: MapControlsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
