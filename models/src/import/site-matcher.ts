@@ -58,6 +58,7 @@ export function createSiteMatcher(context: SiteContext) {
       ...position,
       countryCode,
       createdAt: context.now.toISOString(),
+      updatedAt: context.now.toISOString(),
     });
     newSpots.push(spot);
     return convertToIndexedSpot(spot);
