@@ -75,11 +75,14 @@ export async function createDatabase(databaseUrl: string): Promise<void> {
   });
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  // Not WITH (FORCE), which an ordinary role may not use while autovacuum runs.
+  await runStatement(
     databaseUrl,
-    name => `DROP DATABASE ${name} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
   );
+  await runMaintenanceStatement(databaseUrl, name => `DROP DATABASE ${name}`);
 }
 
 /** Creates the database if it is absent, migrates it and loads the catalogue. */

@@ -33,9 +33,9 @@ export async function startProductionServer(
 ) {
   buildServer();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sumbi-media-'));
-  // The arguments of `npm start`, without npm, so that the child is the server itself.
-  const nodeArguments = scripts.start.split(' ').slice(1);
-  const child = spawn(process.execPath, nodeArguments, {
+  // The script of `npm start`, without npm. Its `exec` makes the child the server itself.
+  const child = spawn(scripts.start, {
+    shell: true,
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
