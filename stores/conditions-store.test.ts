@@ -129,9 +129,9 @@ test('only the details of the last 60 spots are stored', async () => {
     await getState().refreshDetails(`spot-${index}`);
   }
 
-  const keys = storage.listKeys('conditions/details/');
+  const keys = storage.listKeys('conditions/details/entries/');
   expect(keys).toHaveLength(60);
-  expect(keys).not.toContain('conditions/details/spot-0');
+  expect(keys).not.toContain('conditions/details/entries/spot-0');
 });
 
 test.each([
