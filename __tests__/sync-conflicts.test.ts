@@ -185,6 +185,13 @@ describe('after a backup is restored', () => {
       UPDATE accounts SET revision = 1, sync_epoch = gen_random_uuid()`);
   }
 
+  /** Restores a backup that lacks nothing. */
+  function restoreCurrentBackup() {
+    return server.pool.query(
+      'UPDATE accounts SET sync_epoch = gen_random_uuid()',
+    );
+  }
+
   it('a phone uploads the logs that the backup lacks', async () => {
     first.state.saveRecord('diveLog', createLogInput());
     await first.syncRecords();
@@ -213,6 +220,44 @@ describe('after a backup is restored', () => {
     expect(listLogs(first)).toMatchObject([{ notes: 'Calm', visibilityM: 20 }]);
   });
 
+  it('a phone with an older copy does not undo an edit that arrived late', async () => {
+    second.state.patchRecord('diveLog', log, { visibilityM: 20 });
+    await second.syncRecords();
+    first.state.patchRecord('diveLog', log, { notes: 'Calm' });
+    await first.syncRecords();
+    second.device.setNetwork({ isOnline: true });
+    await second.syncRecords();
+    await restoreCurrentBackup();
+    await first.syncRecords();
+    expect(listLogs(first)).toMatchObject([{ notes: 'Calm', visibilityM: 20 }]);
+  });
+
+  it('a phone uploads the My Spot edits that the backup lacks', async () => {
+    const spot = first.state.saveRecord('mySpot', { name: 'House reef' });
+    await syncPhones();
+    first.state.patchRecord('mySpot', spot, { lat: 33.2, lon: 126.5 });
+    await first.syncRecords();
+    await restoreBackup();
+    // The second phone supplies the spot as it was before the edit.
+    await second.syncRecords();
+    await syncPhones();
+    expect(second.state.records.mySpot.get(spot.id).lat).toBe(33.2);
+  });
+
+  it('a rejected edit of a log that the backup has can be corrected', async () => {
+    await restoreCurrentBackup();
+    first.state.patchRecord('diveLog', log, {
+      dateTime: FUTURE_DATE_TIME,
+      notes: 'Calm',
+    });
+    await first.syncRecords();
+    first.state.resubmitSyncError(first.state.syncErrors[0], {
+      dateTime: log.dateTime,
+    });
+    await syncPhones();
+    expect(listLogs(second)).toMatchObject([{ notes: 'Calm' }]);
+  });
+
   it('a queued edit of a lost log applies without a sync error', async () => {
     await restoreBackup();
     first.state.patchRecord('diveLog', log, { notes: 'Calm' });
@@ -223,14 +268,27 @@ describe('after a backup is restored', () => {
     ]);
   });
 
-  it('an account that the backup lacks gets its logs back at sign-in', async () => {
-    const { email } = first.account.account;
-    second.account.signOut();
-    await server.pool.query('DELETE FROM sessions; DELETE FROM accounts');
-    await first.syncRecords();
-    await first.signIn(email);
-    second.device.setNetwork({ isOnline: true });
-    await second.signIn(email);
-    expect(listLogs(second)).toEqual([log]);
+  describe('an account that the backup lacks', () => {
+    beforeEach(async () => {
+      const { email } = first.account.account;
+      first.state.patchRecord('profile', first.state.profile, {
+        priorDiveCount: 400,
+      });
+      await first.syncRecords();
+      second.account.signOut();
+      await server.pool.query('TRUNCATE accounts CASCADE');
+      await first.syncRecords();
+      await first.signIn(email);
+      second.device.setNetwork({ isOnline: true });
+      await second.signIn(email);
+    });
+
+    it('gets its logs back at sign-in', () => {
+      expect(listLogs(second)).toEqual([log]);
+    });
+
+    it('gets its profile back at sign-in', () => {
+      expect(second.state.profile.priorDiveCount).toBe(400);
+    });
   });
 });

@@ -28,6 +28,7 @@ export interface MySpotFormValues {
 }
 
 export function createBlankSpot(id: string, name = ''): MySpot {
+  const createdAt = new Date().toISOString();
   return {
     id,
     name,
@@ -38,7 +39,8 @@ export function createBlankSpot(id: string, name = ''): MySpot {
     maxDepthM: null,
     activities: [],
     notes: null,
-    createdAt: new Date().toISOString(),
+    createdAt,
+    updatedAt: createdAt,
   };
 }
 

@@ -4,7 +4,7 @@ import { useAppStore, useFormatter, type IconName } from '../common';
 export const RECORD_ICONS: Record<RecordType, IconName> = {
   diveLog: 'book-open-page-variant-outline',
   mediaItem: 'image-outline',
-  mySpot: 'map-marker-outline',
+  mySpot: 'flag-variant-outline',
   review: 'star-outline',
   favorite: 'heart-outline',
   seenSpecies: 'fish',

@@ -67,6 +67,11 @@ export interface RecordWriter {
   discardSyncError(syncError: SyncError): void;
 }
 
+/** A record that a catalogue id identifies is replaced whole, never patched. */
+function isReplaceable(type: RecordType): boolean {
+  return RECORD_ID_FIELDS[type] !== 'id';
+}
+
 export function createRecordWriter({
   getReplica,
   createUuid,
@@ -104,11 +109,10 @@ export function createRecordWriter({
       record => !savedRecords.has(getRecordId(type, record)),
     );
     checkRecordLimits(type, savedRecords, newRecords);
-    const isReplaceable = RECORD_ID_FIELDS[type] !== 'id';
     enqueueMutations(
       createSaveMutations(
         type,
-        isReplaceable ? records : newRecords,
+        isReplaceable(type) ? records : newRecords,
         createUuid,
       ),
     );
@@ -180,19 +184,16 @@ export function createRecordWriter({
     { type, recordId, record, changedFields }: SyncError,
     corrections?: object,
   ): string {
-    if (changedFields === null) {
-      return getRecordId(type, saveRecord(type, { ...record, ...corrections }));
-    }
+    const corrected = { ...record, ...corrections };
     const current = getRecords(type).get(recordId);
-    if (!current) {
-      return getRecordId(
-        type,
-        saveRecord(type, { ...record, ...corrections, id: createUuid() }),
-      );
+    if (!current || isReplaceable(type)) {
+      // The id of a deleted record has a tombstone, so it cannot be used again.
+      const id = changedFields === null ? recordId : createUuid();
+      return getRecordId(type, saveRecord(type, { ...corrected, id }));
     }
     patchRecords(type, [current], {
-      ...pickFields(record, changedFields),
-      ...pickChangedFields(record, { ...record, ...corrections }),
+      ...pickFields(record, changedFields ?? Object.keys(record)),
+      ...pickChangedFields(record, corrected),
     });
     return recordId;
   }

@@ -2,7 +2,7 @@ import type { RecordType, UserRecord } from '@sumbi/models/records';
 import { pickChangedFields } from './changed-fields';
 import { listRecordIds, type Mutation } from './mutation';
 import { createSaveMutations } from './mutation-requests';
-import type { RecordMap } from './record-maps';
+import type { RecordMap, RecordMaps } from './record-maps';
 
 /** Creates the mutations that upload `records` to a server that was restored from a backup. */
 export function createRecoverySaves(
@@ -16,42 +16,46 @@ export function createRecoverySaves(
   }));
 }
 
+const VERSIONED_TYPES = ['mySpot', 'diveLog'] as const;
+type VersionedRecord = UserRecord<(typeof VERSIONED_TYPES)[number]>;
+
 /**
- * The server ignores the upload of a log that the backup has. This creates a patch
- * for each such log that was edited after the backup.
+ * The server ignores the upload of a log or My Spot that the backup has. This creates
+ * a patch for each such record that was edited after the backup.
  */
 export function createRecoveryPatches({
   acknowledgedMutations,
-  localLogs,
-  serverLogs,
+  localRecords,
+  getServerRecords,
   createUuid,
 }: {
   acknowledgedMutations: Mutation[];
-  localLogs: RecordMap<'diveLog'>;
-  serverLogs: RecordMap;
+  localRecords: RecordMaps;
+  getServerRecords(type: RecordType): RecordMap;
   createUuid(): string;
 }): Mutation[] {
-  return acknowledgedMutations
+  const recordIds = acknowledgedMutations
     .filter(mutation => mutation.operation === 'save' && mutation.isRecovery)
-    .flatMap(listRecordIds)
-    .flatMap((id): Mutation[] => {
-      const record = localLogs.get(id);
-      const serverLog = serverLogs.get(id) as UserRecord<'diveLog'> | undefined;
-      if (!record || !serverLog || serverLog.updatedAt >= record.updatedAt) {
+    .flatMap(listRecordIds);
+
+  return VERSIONED_TYPES.flatMap(type =>
+    recordIds.flatMap((id): Mutation[] => {
+      const record = localRecords[type].get(id);
+      const serverRecord = getServerRecords(type).get(id) as
+        | VersionedRecord
+        | undefined;
+      if (
+        !record ||
+        !serverRecord ||
+        serverRecord.updatedAt >= record.updatedAt
+      ) {
         return [];
       }
       const changes = {
-        ...pickChangedFields(serverLog, record),
+        ...pickChangedFields(serverRecord, record),
         updatedAt: record.updatedAt,
       };
-      return [
-        {
-          id: createUuid(),
-          type: 'diveLog',
-          operation: 'patch',
-          changes,
-          record,
-        },
-      ];
-    });
+      return [{ id: createUuid(), type, operation: 'patch', changes, record }];
+    }),
+  );
 }

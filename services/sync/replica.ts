@@ -23,7 +23,7 @@ import { openSyncErrorList, type SyncError } from './sync-errors';
 
 const CURSOR_KEY = 'syncCursor';
 
-/** How far the snapshot has followed the server's changes. */
+/** The last change that the snapshot includes. */
 interface SyncCursor {
   epoch: string;
   revision: number;
@@ -106,8 +106,8 @@ export function openReplica({
       queue.appendMutations(
         createRecoveryPatches({
           acknowledgedMutations: mutations,
-          localLogs: state.records.diveLog,
-          serverLogs: snapshots.diveLog.getRecords(),
+          localRecords: state.records,
+          getServerRecords: type => snapshots[type].getRecords(),
           createUuid,
         }),
       );
@@ -147,8 +147,8 @@ export function openReplica({
           : [];
       if (validRecords.length > 0) {
         queue.replaceFirstMutation({
+          ...mutation,
           id: createUuid(),
-          type,
           operation: 'save',
           records: validRecords,
         });

@@ -26,6 +26,7 @@ export const mySpotSchema = z
     activities: z.array(z.enum(ACTIVITIES)).overwrite(uniq).default([]),
     notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
     createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
   })
   .refine(spot => spot.lat !== null || spot.lon === null, {
     error: 'required',
