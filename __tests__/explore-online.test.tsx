@@ -111,6 +111,19 @@ describe('Today', () => {
     expect(await screen.findByText(/^Best on /)).toBeOnTheScreen();
   });
 
+  test('a spot recommended for another day opens on that day', async () => {
+    await openRecommendations(MUNSEOM);
+    await userEvent.press(screen.getAllByRole('radio')[3]);
+    const title = await screen.findByText(/^Best on /);
+    const expectedDate = title.props.children.replace('Best on ', '');
+
+    await pressControl('Munseom');
+
+    expect(
+      await screen.findByRole('heading', { name: expectedDate }),
+    ).toBeOnTheScreen();
+  });
+
   test('the search of Explore can restrict the ranking', async () => {
     await renderApp(createOnlineDevice());
     await searchSpots('thistlegorm');

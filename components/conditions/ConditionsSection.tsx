@@ -15,20 +15,24 @@ const FAILURE_ICONS = {
   unavailable: 'cloud-off-outline',
 } as const;
 
-/** About the height of a day's detail, so that the page moves little when that arrives. */
+/** About the height of `DayDetail`, which limits the layout shift when it loads. */
 const DAY_SKELETON_HEIGHT = 460;
+
+interface WeekForecastProps {
+  view: DetailedView;
+  spot: PanelSpot;
+  initialDate: string | undefined;
+  isLoading: boolean;
+}
 
 function WeekForecast({
   view,
   spot,
+  initialDate,
   isLoading,
-}: {
-  view: DetailedView;
-  spot: PanelSpot;
-  isLoading: boolean;
-}) {
+}: WeekForecastProps) {
   const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const day =
     view.forecast.find(({ date }) => date === selectedDate) ?? view.forecast[0];
   if (!day) {
@@ -59,12 +63,15 @@ interface ConditionsSectionProps {
   /** The result of `useSpotConditions`, which the screen also uses for pull to refresh. */
   conditions: SpotConditions;
   spot: PanelSpot;
+  /** The forecast day that is selected first, by default today. */
+  initialDate?: string;
 }
 
 /** The current conditions and the forecast of one spot, for a page with the standard margin. */
 export function ConditionsSection({
   conditions,
   spot,
+  initialDate,
 }: ConditionsSectionProps) {
   const { t } = useTranslation();
   const { view, status, refreshConditions } = conditions;
@@ -89,6 +96,7 @@ export function ConditionsSection({
         )}
         <ConditionsPanel view={view} spot={spot} />
         <WeekForecast
+          initialDate={initialDate}
           view={view}
           spot={spot}
           isLoading={status === 'loading'}

@@ -1,7 +1,8 @@
 import type { Recommendation } from '@sumbi/models/recommendations';
 import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../common';
 import { useConditionsText, WeekOutlook } from '../conditions';
-import { SpotRow, useOpenSpot } from '../spots';
+import { SpotRow } from '../spots';
 
 export function RecommendationRow({
   recommendation: { listing, day, scoreReason },
@@ -9,14 +10,16 @@ export function RecommendationRow({
   recommendation: Recommendation;
 }) {
   const { getReasonText } = useConditionsText();
-  const openSpot = useOpenSpot();
+  const pushScreen = usePushScreen();
   return (
     <SpotRow
       listing={listing}
       day={day}
       note={scoreReason ? getReasonText(scoreReason) : undefined}
       noteIcon="information-outline"
-      onPress={openSpot}
+      onPress={spotId =>
+        pushScreen('SpotDetail', { spotId, forecastDate: day?.date })
+      }
     >
       {listing.conditions && (
         <View style={styles.outlook}>

@@ -25,7 +25,13 @@ import { SpotHeading } from './SpotHeading';
 /** At this scroll offset the name has left the page, and the header shows it. */
 const TITLE_SCROLL_OFFSET = PAGE_MARGIN + TYPOGRAPHY.title.lineHeight;
 
-function SpotDetail({ spot }: { spot: Spot }) {
+function SpotDetail({
+  spot,
+  forecastDate,
+}: {
+  spot: Spot;
+  forecastDate?: string;
+}) {
   const navigation = useNavigation();
   const { localizeText } = useFormatter();
   const conditions = useSpotConditions(spot.id);
@@ -55,7 +61,11 @@ function SpotDetail({ spot }: { spot: Spot }) {
       }
     >
       <SpotHeading listing={listing} />
-      <ConditionsSection conditions={conditions} spot={spot} />
+      <ConditionsSection
+        conditions={conditions}
+        spot={spot}
+        initialDate={forecastDate}
+      />
       <AboutSection spot={spot} />
       <BestMonthsSection listing={listing} />
       <SpeciesSection spot={spot} />
@@ -80,7 +90,7 @@ export function SpotDetailScreen({
     state.spotsById.get(route.params.spotId),
   );
   if (spot) {
-    return <SpotDetail spot={spot} />;
+    return <SpotDetail spot={spot} forecastDate={route.params.forecastDate} />;
   }
   return (
     <ScrollScreen>
