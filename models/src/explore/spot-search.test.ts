@@ -166,6 +166,15 @@ test('the Japanese name of a country does not match longer words', () => {
   expect(searchCatalog(catalog, 'タイ')).toEqual(['sail-rock']);
 });
 
+test('a country beside a species does not match longer words', () => {
+  const catalog = {
+    'koh-bon': { countryCode: 'TH', speciesIds: ['manta'] },
+    'tiger-beach': { name: { ja: 'タイガービーチ' }, speciesIds: ['manta'] },
+  };
+
+  expect(searchCatalog(catalog, 'タイ manta')).toEqual(['koh-bon']);
+});
+
 test("a region's own spots precede those that contain its name by chance", () => {
   const catalog = {
     bermuda: { regionName: { ko: '서부 산호초' } },

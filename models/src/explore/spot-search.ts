@@ -58,6 +58,30 @@ function splitLocationPrefix(
   return [word.slice(0, prefixLength), remainder];
 }
 
+/**
+ * Returns null unless `query` is the full name of a location. Such a query matches no species,
+ * and other spots only by whole words: "bali" finds "Bali Sea" but not Balicasag.
+ */
+function matchLocationName(
+  index: SpotSearchIndex,
+  query: string,
+): SpotMatches | null {
+  const name = normalizePhrase(query);
+  const localSpots = index.spotsByLocationName.get(name);
+  if (!localSpots) {
+    return null;
+  }
+  const ranksBySpot = new Map<Spot, number>();
+  // A country matches no other spot, because 인도 (India) is also the start of 인도네시아.
+  if (!index.countryNames.has(name)) {
+    for (const [spot] of rankMatches(index.spotIndex, query, 'wholeWord')) {
+      ranksBySpot.set(spot, 1);
+    }
+  }
+  localSpots.forEach(spot => ranksBySpot.set(spot, 0));
+  return { ranksBySpot, speciesBySpot: new Map() };
+}
+
 function findSpecies(index: SpotSearchIndex, query: string): Species[] {
   // A single letter occurs in most species names. A single Chinese character is a word.
   if (/^[a-zㄱ-ㅎ]?$/i.test(query)) {
@@ -93,10 +117,12 @@ function addSpeciesMatches(
     return;
   }
   const localSpots =
-    locationQuery && rankMatches(index.spotIndex, locationQuery);
+    locationQuery &&
+    (matchLocationName(index, locationQuery)?.ranksBySpot ??
+      rankMatches(index.spotIndex, locationQuery));
   for (const species of foundSpecies) {
     for (const spot of index.spotsBySpeciesId.get(species.id) ?? []) {
-      if (!ranksBySpot.has(spot) && (!localSpots || localSpots.has(spot))) {
+      if ((!localSpots || localSpots.has(spot)) && !ranksBySpot.has(spot)) {
         ranksBySpot.set(spot, SPECIES_RANK);
         speciesBySpot.set(spot, species);
       }
@@ -117,30 +143,6 @@ function listCombinedSearches(words: string[]): Required<SpeciesSearch>[] {
       { speciesQuery: tail, locationQuery: head },
     ];
   });
-}
-
-/**
- * Returns null unless `query` is the full name of a location. Such a query matches no species,
- * and other spots only by whole words: "bali" finds "Bali Sea" but not Balicasag.
- */
-function matchLocationName(
-  index: SpotSearchIndex,
-  query: string,
-): SpotMatches | null {
-  const name = normalizePhrase(query);
-  const localSpots = index.spotsByLocationName.get(name);
-  if (!localSpots) {
-    return null;
-  }
-  const ranksBySpot = new Map<Spot, number>();
-  // A country matches no other spot, because 인도 (India) is also the start of 인도네시아.
-  if (!index.countryNames.has(name)) {
-    for (const [spot] of rankMatches(index.spotIndex, query, 'wholeWord')) {
-      ranksBySpot.set(spot, 1);
-    }
-  }
-  localSpots.forEach(spot => ranksBySpot.set(spot, 0));
-  return { ranksBySpot, speciesBySpot: new Map() };
 }
 
 function matchWords(index: SpotSearchIndex, words: string[]): SpotMatches {
