@@ -119,6 +119,16 @@ test('the chosen date order applies to the preview', async () => {
   expect(await screen.findByText(/^Apr 3, 2025.+00:00$/)).toBeOnTheScreen();
 });
 
+test('the columns whose values would be lost are named', async () => {
+  await openScreen();
+
+  await chooseFile('Date,Depth (m),Duration,Guide,Boat\n2025-04-03,18,45,A,');
+
+  expect(
+    await screen.findByText('These columns aren’t imported: Guide'),
+  ).toBeOnTheScreen();
+});
+
 test('an unknown column can be mapped', async () => {
   await openScreen();
   await chooseFile('Date,Tiefe (ft),Duration\n2025-04-03,60,45');

@@ -6,6 +6,7 @@ import {
   ImportFileError,
   isAnswered,
   listCsvQuestions,
+  listIgnoredHeaders,
   listMissingFields,
   parseCsvTable,
   readLogbookFile,
@@ -26,15 +27,11 @@ interface Inspection {
 
 /** Reports what the app would ask the user as errors. */
 function inspectTable(table: CsvTable, answers: CsvAnswers): Inspection {
-  const unknownHeaders = table.columns
-    .filter(column => !column.field)
-    .map(column => column.header);
+  const unknownHeaders = JSON.stringify(listIgnoredHeaders(table));
   const errors = [
     ...listMissingFields(table).map(field => ({
       code: 'missingColumn',
-      message: `No column was recognized as ${field}. Unknown headers: ${JSON.stringify(
-        unknownHeaders,
-      )}.`,
+      message: `No column was recognized as ${field}. Unknown headers: ${unknownHeaders}.`,
     })),
     ...listCsvQuestions(table)
       .filter(question => !isAnswered(question, answers))

@@ -1,6 +1,7 @@
 import {
   isAnswered,
   listCsvQuestions,
+  listIgnoredHeaders,
   listMissingFields,
   type CsvAnswers,
   type CsvTable,
@@ -9,7 +10,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PAGE_MARGIN } from '../../stylesheets/theme';
-import { Button, ScrollScreen, Section, Text, useAppStore } from '../common';
+import {
+  Button,
+  Notice,
+  ScrollScreen,
+  Section,
+  Text,
+  useAppStore,
+} from '../common';
 import { ColumnList } from './ColumnList';
 import { QuestionField } from './QuestionField';
 import { StepHeading } from './StepHeading';
@@ -28,6 +36,7 @@ export function ColumnMapping({ table, answers }: ColumnMappingProps) {
   const setAnswers = useAppStore('import', state => state.setAnswers);
   const previewTable = useAppStore('import', state => state.previewTable);
   const questions = useMemo(() => listCsvQuestions(table), [table]);
+  const ignoredHeaders = useMemo(() => listIgnoredHeaders(table), [table]);
 
   function getBlockingMessage(): string | undefined {
     const [missingField] = listMissingFields(table);
@@ -87,6 +96,14 @@ export function ColumnMapping({ table, answers }: ColumnMappingProps) {
               totalCount: table.columns.length,
             })}
           </Text>
+          {ignoredHeaders.length > 0 && (
+            <Notice
+              icon="table-column-remove"
+              message={t('importExport.columns.ignoredHeaders', {
+                headers: ignoredHeaders.join(', '),
+              })}
+            />
+          )}
         </Section>
       </View>
       <ColumnList table={table} />

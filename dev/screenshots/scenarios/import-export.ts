@@ -2,8 +2,8 @@ import { createSubsurfaceFile } from '../../sample-data/subsurface-file';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const TABLE = `My dives
-Date;Time;Site;Max depth;Duration;Water temp (°C);Dived with
-03/04/2019;09:10;Blue Corner;27,5;52;29;Club trip
+Date;Time;Site;Max depth;Duration;Water temp (°C);Dived with;Tank
+03/04/2019;09:10;Blue Corner;27,5;52;29;Club trip;80
 03/04/2019;12:40;German Channel;19;61;29;Club trip
 04/04/2019;09:05;Resort house reef;12,4;58;84;Club trip
 05/04/2019;10:00;Blue Holes;about 30;44;28;Club trip
@@ -34,6 +34,8 @@ export const table: Scenario = async context => {
   await pressControl('Dived with');
   await captureScreen('import-column-sheet');
   await pressControl(t('importExport.fields.buddy'), 'radio');
+  // The sheet hides the questions until it has closed.
+  await page.getByRole('radiogroup').first().waitFor();
   for (const question of await page.getByRole('radiogroup').all()) {
     await question.getByRole('radio').first().click();
   }

@@ -2,9 +2,11 @@ import { compact } from 'es-toolkit';
 import type { Spot } from '../catalog';
 import type { Position } from '../geo';
 import { localizeText, type Language, type LocalizedText } from '../language';
+import type { ImportedSite } from './entry';
 import {
   createNameKey,
   createSpotIndex,
+  isSameLocation,
   listPartKeys,
   type SpotFields,
 } from './spot-index';
@@ -97,6 +99,14 @@ export function createCatalogMatcher({
     );
   }
 
+  function isInLocation(spot: Spot, location: string | undefined): boolean {
+    const names = [spot.name, spot.regionName, countryNames[spot.countryCode]];
+    return compact(names)
+      .flatMap(listNameKeys)
+      .concat(spot.aliases)
+      .some(name => isSameLocation(name, location));
+  }
+
   return {
     index,
 
@@ -110,14 +120,16 @@ export function createCatalogMatcher({
     },
 
     findSpot(
-      name: string,
-      position: Position | undefined,
+      { name = '', location, position }: ImportedSite,
       countryCode: string | undefined,
     ): SpotFields | undefined {
-      const match = position
-        ? findNearPosition(name, position)
-        : findByName(name, countryCode);
-      return match?.fields;
+      if (position) {
+        return findNearPosition(name, position)?.fields;
+      }
+      const match = findByName(name, countryCode);
+      return match && (countryCode || isInLocation(match.spot, location))
+        ? match.fields
+        : undefined;
     },
   };
 }

@@ -7,7 +7,7 @@ export {
   type CsvAnswers,
   type CsvQuestion,
 } from './csv/questions';
-export { mapColumn, type CsvTable } from './csv/table';
+export { listIgnoredHeaders, mapColumn, type CsvTable } from './csv/table';
 export { convertDate, parseDate } from './dates';
 export {
   truncateText,

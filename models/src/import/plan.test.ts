@@ -13,11 +13,11 @@ function planDives(rows, overrides) {
   );
 }
 
-/** Each site is "name;coordinates;country". */
+/** Each site is "name;coordinates;country;location". */
 function planSites(sites, overrides) {
   const rows = sites.map(site => `2025-03-04;18;45;${site}\n`);
   return planFileImport(
-    `Date;Depth (m);Duration;Site;GPS;Country\n${rows.join('')}`,
+    `Date;Depth (m);Duration;Site;GPS;Country;Location\n${rows.join('')}`,
     overrides,
   );
 }
@@ -61,6 +61,7 @@ describe('sites', () => {
   it.each([
     ['BLUE corner', 'pw-blue-corner'],
     ['문섬', 'kr-munseom'],
+    ['Munseom;;;Seogwipo, Jeju', 'kr-munseom'],
     ['Blue Corner, Palau', 'pw-blue-corner'],
     ['Blue Corner, second dive;7.1326 134.2242', 'pw-blue-corner'],
     ['Moon Island;33.23 126.57', 'kr-munseom'],
@@ -77,6 +78,7 @@ describe('sites', () => {
     'Blue Corner;-8.66 115.45',
     'Blue Corner;;Indonesia',
     'Blue Corner, Lembongan',
+    'Blue Corner;;;Lembongan',
     'Ngemelis;7.135 134.222',
     'Turtle Wall;7.1343 134.2213',
   ])('"%s" becomes a My Spot', site => {
@@ -95,6 +97,15 @@ describe('sites', () => {
     expect(
       planSites(['Pier;25.1 -80.4', 'Pier;41.1 -80.1']).newSpots,
     ).toHaveLength(2);
+  });
+
+  it('sites with one name in different locations stay apart', () => {
+    const { newSpots } = planSites([
+      'House Reef;;;Marsa Alam',
+      'House Reef;;;Anilao',
+      'House Reef;;;Anilao, Batangas',
+    ]);
+    expect(newSpots.map(spot => spot.notes)).toEqual(['Marsa Alam', 'Anilao']);
   });
 
   it('sites without names are grouped by position', () => {

@@ -3,11 +3,17 @@ import { z } from 'zod';
 import type { Position } from '../geo';
 import { MAX_NAME_LENGTH, mySpotSchema, type MySpot } from '../records';
 import { createCatalogMatcher, type CatalogContext } from './catalog-matcher';
-import { createPosition, truncateText, type ImportedDive } from './entry';
+import {
+  createPosition,
+  truncateText,
+  type ImportedDive,
+  type ImportedSite,
+} from './entry';
 import {
   createNameKey,
   createSpotIndex,
   isSameArea,
+  isSameLocation,
   type IndexedSpot,
   type SpotFields,
 } from './spot-index';
@@ -49,7 +55,7 @@ export function createSiteMatcher(context: SiteContext) {
 
   function createSpot(
     name: string,
-    position: Position | undefined,
+    { position, location = '' }: ImportedSite,
     countryCode: string | null = null,
   ): IndexedSpot {
     const spot = mySpotSchema.parse({
@@ -57,26 +63,30 @@ export function createSiteMatcher(context: SiteContext) {
       name,
       ...position,
       countryCode,
+      // A My Spot has no field for its region.
+      notes: location === name ? null : truncateText(location, MAX_NAME_LENGTH),
       createdAt: context.now.toISOString(),
       updatedAt: context.now.toISOString(),
     });
     newSpots.push(spot);
-    return convertToIndexedSpot(spot);
+    return { ...convertToIndexedSpot(spot), location };
   }
 
   function findMySpot(
     name: string,
-    position?: Position,
+    { position, location }: ImportedSite = {},
     countryCode?: string | null,
   ): SpotFields | undefined {
-    return mySpots
-      .listByName(createNameKey(name))
-      .find(spot =>
-        position && spot.position
-          ? isSameArea(position, spot.position)
-          : !countryCode ||
-            (spot.fields.countryCode ?? countryCode) === countryCode,
-      )?.fields;
+    function isSameSite(spot: IndexedSpot): boolean {
+      if (position && spot.position) {
+        return isSameArea(position, spot.position);
+      }
+      const isSameCountry =
+        !countryCode ||
+        (spot.fields.countryCode ?? countryCode) === countryCode;
+      return isSameCountry && isSameLocation(location, spot.location);
+    }
+    return mySpots.listByName(createNameKey(name)).find(isSameSite)?.fields;
   }
 
   function findUnnamedSpot(position?: Position): SpotFields | undefined {
@@ -103,15 +113,15 @@ export function createSiteMatcher(context: SiteContext) {
     const name = getSpotName(dive);
     const statedCountry = dive.site.name && catalog.findStatedCountry(location);
     const match = dive.site.name
-      ? findMySpot(name, position, statedCountry) ??
-        catalog.findSpot(name, position, statedCountry)
+      ? findMySpot(name, dive.site, statedCountry) ??
+        catalog.findSpot(dive.site, statedCountry)
       : findUnnamedSpot(position);
     if (match) {
       return match;
     }
     const countryCode =
       statedCountry ?? (position && context.findCountryCode(position));
-    const spot = createSpot(name, position, countryCode);
+    const spot = createSpot(name, dive.site, countryCode);
     mySpots.addSpot(spot);
     return spot.fields;
   }
@@ -127,8 +137,8 @@ export function createSiteMatcher(context: SiteContext) {
     // A new spot is not indexed, so that two exported spots with one name stay apart.
     const fields =
       mySpots.findById(spotId)?.fields ??
-      findMySpot(spotName, position, countryCode) ??
-      createSpot(spotName, position, countryCode).fields;
+      findMySpot(spotName, { position }, countryCode) ??
+      createSpot(spotName, { position }, countryCode).fields;
     return { ...fields, spotName, countryCode };
   }
 

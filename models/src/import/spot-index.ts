@@ -17,6 +17,8 @@ export interface IndexedSpot {
   fields: SpotFields;
   nameKeys: string[];
   position?: Position;
+  /** The location that the file states, for a spot that the import creates. */
+  location?: string;
 }
 
 /** Ignores case, accents, spaces and punctuation, unless the name has nothing else. */
@@ -28,6 +30,13 @@ export function createNameKey(name: string): string {
 export function listPartKeys(text = ''): string[] {
   const parts = text.split(/[,/:()，、（）]| - /).map(part => part.trim());
   return compact(parts).map(createNameKey);
+}
+
+/** Compares locations of different precision, such as "Jeju" and "Seogwipo, Jeju". A missing one matches any. */
+export function isSameLocation(first = '', second = ''): boolean {
+  const firstKey = createNameKey(first);
+  const secondKey = createNameKey(second);
+  return firstKey.includes(secondKey) || secondKey.includes(firstKey);
 }
 
 export function isSameArea(first: Position, second: Position): boolean {

@@ -34,6 +34,7 @@ export const importExport = {
     hint: 'Importing {{mappedCount}} of {{totalCount}}. Tap a column to change what it holds.',
     untitled: 'Column {{number}}',
     ignored: 'Not imported',
+    ignoredHeaders: 'These columns aren’t imported: {{headers}}',
     missing: 'Choose the column for “{{field}}”.',
     unanswered_one: 'Answer {{count}} question to continue.',
     unanswered_other: 'Answer {{count}} questions to continue.',

@@ -36,6 +36,7 @@ export const importExport: Translation<typeof english> = {
     hint: '{{totalCount}}列中{{mappedCount}}列を取り込みます。列をタップすると項目を変更できます。',
     untitled: '{{number}}列目',
     ignored: '取り込まない',
+    ignoredHeaders: 'インポートしない列：{{headers}}',
     missing: '「{{field}}」の列を選んでください。',
     unanswered_other: 'あと{{count}}件の質問に答えてください。',
     continue: 'ログを確認',

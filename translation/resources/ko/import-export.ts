@@ -36,6 +36,7 @@ export const importExport: Translation<typeof english> = {
     hint: '{{totalCount}}개 중 {{mappedCount}}개를 가져옵니다. 열을 눌러 항목을 바꿀 수 있습니다.',
     untitled: '{{number}}번째 열',
     ignored: '가져오지 않음',
+    ignoredHeaders: '가져오지 않는 열: {{headers}}',
     missing: '‘{{field}}’에 해당하는 열을 선택하세요.',
     unanswered_other: '계속하려면 질문 {{count}}개에 답하세요.',
     continue: '로그 미리 보기',

@@ -34,6 +34,7 @@ export const importExport: Translation<typeof english> = {
     hint: '将导入 {{totalCount}} 列中的 {{mappedCount}} 列。点按某一列可更改对应的项目。',
     untitled: '第 {{number}} 列',
     ignored: '不导入',
+    ignoredHeaders: '不导入的列：{{headers}}',
     missing: '请选择“{{field}}”对应的列。',
     unanswered_other: '请先回答 {{count}} 个问题。',
     continue: '预览日志',

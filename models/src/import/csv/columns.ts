@@ -109,18 +109,22 @@ function createColumn(header: string, index: number): CsvColumn {
   return hasOtherMeaning ? { ...column, field: null } : column;
 }
 
+/** Subsurface's visibility is a rating from 1 to 5, and its durations are minutes and seconds. */
+function correctSubsurfaceColumn(column: CsvColumn): CsvColumn {
+  if (column.field === 'visibilityM' && !column.unitText) {
+    return { ...column, field: null };
+  }
+  return column.field === 'durationMin' && getColumnUnit(column) === 'min'
+    ? { ...column, unitText: 'mm:ss' }
+    : column;
+}
+
 export function createColumns(headers: string[]): CsvColumn[] {
+  const columns = headers.map(createColumn);
   const isSubsurface = headers.some(header =>
     /^maxdepth \[/i.test(header.normalize('NFKC')),
   );
-  // Subsurface's visibility is a rating from 1 to 5.
-  return headers
-    .map(createColumn)
-    .map(column =>
-      isSubsurface && column.field === 'visibilityM' && !column.unitText
-        ? { ...column, field: null }
-        : column,
-    );
+  return isSubsurface ? columns.map(correctSubsurfaceColumn) : columns;
 }
 
 export function countKnownHeaders(headers: string[]): number {

@@ -23,6 +23,7 @@ const TABLES = {
   'title and empty rows': `sep=,\nMy dives,,,,\n\n${HEADER}\n\n${ROW}\n,,,,\n`,
   'upper-case headers': `${HEADER.toUpperCase()}\n${ROW}`,
   'a delimiter after each data row': `${HEADER}\n${ROW},\n`,
+  'a delimiter after the header and no final line break': `${HEADER},\n${ROW}`,
   'a row of units': 'Date,Time,Depth,Duration\n,,(m),(min)\n2025-12-06,20:27,25.5,51',
   'field names as headers': 'dateTime,maxDepthM,duration_min\n2025-12-06T20:27,25.5,51',
   'an end time and no duration': 'Date,Time in,Time out,Depth (m)\n2025-12-06,20:27,21:18,25.5',

@@ -197,6 +197,9 @@ function createRowChecker({ columns, rows, isTerminated }: CsvTable) {
   const hasTrailingDelimiters = rows.every(
     ({ cells }) => cells.length > columns.length,
   );
+  // Subsurface ends its header, but not its rows, with a delimiter.
+  const minCellCount =
+    columns.findLastIndex(({ header, field }) => header || field) + 1;
 
   return function findRowError(csvRow: CsvRow): EntryError | undefined {
     const { row, cells } = csvRow;
@@ -205,7 +208,7 @@ function createRowChecker({ columns, rows, isTerminated }: CsvTable) {
       return { row, code: 'extraCells', isDiveSkipped: true };
     }
     const isUnterminated = !isTerminated && csvRow === rows.at(-1);
-    return isUnterminated && cells.length < columns.length
+    return isUnterminated && cells.length < minCellCount
       ? { row, code: 'missingCells', isDiveSkipped: true }
       : undefined;
   };

@@ -78,6 +78,7 @@ describe('durations', () => {
   it.each([
     ['Duration [min]', ['8:20'], [8]],
     ['Duration [min]', ['25:20:00', '08:20:00'], [25, 8]],
+    ['Duration (mm:ss)', ['2:10'], [2]],
     ['Duration (h:mm)', ['1:05'], [65]],
     ['Duration (s)', ['"2,700"'], [45]],
     ['Duration', ['00:45:00', '01:05:00'], [45, 65]],
@@ -114,6 +115,11 @@ describe('durations', () => {
     expect(listQuestions(createTable(header, cells))).toMatchObject([
       { options: ['h', 'min'] },
     ]);
+  });
+
+  it("Subsurface's short durations are in minutes", () => {
+    const table = 'date,duration [min],maxdepth [m]\n2025-03-04,2:10,18';
+    expect(parseFirstDive(table).fields.durationMin).toBe(2);
   });
 
   it('times of day under "Dive time" are not durations', () => {

@@ -143,8 +143,11 @@ function createClockQuestion(
     return undefined;
   }
   const topic = partCount === 2 ? 'twoPartDuration' : 'threePartDuration';
-  const example = cells[0].text;
-  const headerUnit = getColumnUnit(cells[0].column);
+  const { text: example, column: firstColumn } = cells[0];
+  const headerUnit = getColumnUnit(firstColumn);
+  if (headerUnit && firstColumn.unitText?.includes(':')) {
+    return { topic, options: [headerUnit], example };
+  }
   // The median ignores a row of totals and a mistyped cell.
   const typicalValue = medianBy(cells, ({ parts }) => parts[0]!);
   const isShort = typicalValue < MIN_TYPICAL_DURATION_MIN;

@@ -169,3 +169,13 @@ export function mapColumn(
   );
   return { ...table, columns };
 }
+
+/** Lists the headers of the columns that have values but no field. */
+export function listIgnoredHeaders({ columns, rows }: CsvTable): string[] {
+  return columns
+    .filter(
+      ({ header, field, index }) =>
+        header && !field && rows.some(({ cells }) => cells[index]),
+    )
+    .map(column => column.header);
+}
