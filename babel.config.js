@@ -8,4 +8,8 @@ module.exports = {
       { include: PHONE_VARIABLE_NAMES },
     ],
   ],
+  env: {
+    // Bundles and loads only the Paper components that the app imports.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
 };

@@ -2,14 +2,20 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { darkTheme, lightTheme, type Theme } from './theme';
 
-/** Sets every colour, so that none of Paper's default purple shows. */
-export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
+/**
+ * Sets every colour, so that none of Paper's default purple shows. `PaperProvider` adds the
+ * other defaults; importing them from `MD3LightTheme` would bundle the whole library.
+ */
+export function createPaperTheme({
+  isDark,
+  colors,
+}: Theme): Pick<MD3Theme, 'dark' | 'roundness' | 'colors'> {
   const inverseColors = (isDark ? lightTheme : darkTheme).colors;
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    dark: isDark,
     roundness: 2,
     colors: {
       primary: colors.accent,
