@@ -64,15 +64,15 @@ export async function authenticateRequest(
   { pool, clock }: { pool: Pool; clock: Clock },
   request: Request,
 ): Promise<string> {
-  const tokenHash = getTokenHash(request);
   const now = clock.now();
-  const { rows } = await pool.query<{
-    accountId: string | null;
-    expiresAt: Date;
-  }>(
-    `SELECT account_id AS "accountId", expires_at AS "expiresAt"
-    FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
+  const { rows } = await pool.query<{ accountId: string | null }>(
+    `WITH renewal AS (
+      UPDATE sessions SET expires_at = $3
+      WHERE token_hash = $1 AND expires_at > $2 AND account_id IS NOT NULL
+        AND expires_at + $4 * interval '1 millisecond' < $3
+    )
+    SELECT account_id AS "accountId" FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
+    [getTokenHash(request), now, getExpiryTime(now), MIN_RENEWAL_INTERVAL_MS],
   );
   const [session] = rows;
   if (!session) {
@@ -80,16 +80,6 @@ export async function authenticateRequest(
   }
   if (session.accountId === null) {
     throw new ApiError('accountDeleted', "The token's account is deleted.");
-  }
-  const expiresAt = getExpiryTime(now);
-  if (
-    expiresAt.getTime() - session.expiresAt.getTime() >
-    MIN_RENEWAL_INTERVAL_MS
-  ) {
-    await pool.query(
-      'UPDATE sessions SET expires_at = $2 WHERE token_hash = $1',
-      [tokenHash, expiresAt],
-    );
   }
   return session.accountId;
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { parseInput } from '../http/api-error';
 import { batchDeletionSchema, createBatchSchema } from './batch-schemas';
 import { createNotFoundError, findRecord } from './queries';
+import type { WriteContext } from './write-hooks';
 import {
   getOwnerScope,
   runOwnerWrite,
@@ -20,15 +21,14 @@ import {
 
 const idFieldSchema = z.object({ id: z.string().regex(/^[\w-]{1,100}$/) });
 
-/** The profile's path has no id, because its id is the owner's. */
-function getPathId(
+/** A POST has the id in its body and any other request in its path. The profile's id is the owner's. */
+function parseRecordId(
   request: Request,
   type: RecordType,
   ownerId: string,
 ): string {
-  return type === 'profile'
-    ? ownerId
-    : parseInput(idFieldSchema, request.params).id;
+  const fields = request.method === 'POST' ? request.body : request.params;
+  return type === 'profile' ? ownerId : parseInput(idFieldSchema, fields).id;
 }
 
 /** A repeated write can find its record deleted in the meantime. That is still a success. */
@@ -49,7 +49,7 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
   function createGetHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
       const scope = await getOwnerScope(dependencies, request);
-      const id = getPathId(request, type, scope.ownerId);
+      const id = parseRecordId(request, type, scope.ownerId);
       const record = await findRecord(scope, type, id);
       if (!record) {
         throw createNotFoundError(type, id);
@@ -58,73 +58,76 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
     };
   }
 
+  /** Runs `write` and returns the current value of the request's record. */
+  function runRecordWrite(
+    request: Request,
+    type: RecordType,
+    write: (context: WriteContext) => Promise<void>,
+  ) {
+    return runOwnerWrite(dependencies, request, write, scope =>
+      findRecord(scope, type, parseRecordId(request, type, scope.ownerId)),
+    );
+  }
+
   function createPostHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
-      const scope = await runOwnerWrite(dependencies, request, context =>
+      const record = await runRecordWrite(request, type, context =>
         insertRecords(context, type, [
           parseInput(createInputSchema(context, type), request.body),
         ]),
       );
-      const { id } = parseInput(idFieldSchema, request.body);
-      sendRecord(response, 201, await findRecord(scope, type, id));
+      sendRecord(response, 201, record);
     };
   }
 
   /** Unlike other records, a media item has fields that the server sets, and an upload target. */
   function createMediaPostHandler(): RequestHandler {
     return async (request, response) => {
-      const scope = await runOwnerWrite(dependencies, request, context => {
-        const item = parseInput(
+      const item = await runRecordWrite(request, 'mediaItem', context => {
+        const input = parseInput(
           createInputSchema(context, 'mediaItem'),
           request.body,
         );
         return insertRecords(context, 'mediaItem', [
-          { ...item, status: 'pending', sizeBytes: null },
+          { ...input, status: 'pending', sizeBytes: null },
         ]);
       });
-      const { id } = parseInput(idFieldSchema, request.body);
-      const item = await findRecord(scope, 'mediaItem', id);
-      sendRecord(
-        response,
-        201,
-        item && { ...item, uploadPath: `/v1/media/${id}/content` },
-      );
+      const uploadPath = `/v1/media/${request.body.id}/content`;
+      sendRecord(response, 201, item && { ...item, uploadPath });
     };
   }
 
   function createPutHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
-      const scope = await runOwnerWrite(dependencies, request, context => {
-        const record = parseInput(createInputSchema(context, type), {
+      const record = await runRecordWrite(request, type, context => {
+        const input = parseInput(createInputSchema(context, type), {
           ...parseInput(fieldsSchema, request.body),
           [RECORD_ID_FIELDS[type]]: request.params.id,
         });
-        return replaceRecords(context, type, [record]);
+        return replaceRecords(context, type, [input]);
       });
-      const id = getPathId(request, type, scope.ownerId);
-      sendRecord(response, 200, await findRecord(scope, type, id));
+      sendRecord(response, 200, record);
     };
   }
 
   function createPatchHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
-      const scope = await runOwnerWrite(dependencies, request, context =>
+      const record = await runRecordWrite(request, type, context =>
         patchRecord(
           context,
           type,
-          getPathId(request, type, context.ownerId),
+          parseRecordId(request, type, context.ownerId),
           parseInput(fieldsSchema, request.body),
         ),
       );
-      const id = getPathId(request, type, scope.ownerId);
-      sendRecord(response, 200, await findRecord(scope, type, id));
+      sendRecord(response, 200, record);
     };
   }
 
   function createDeleteHandler(type: RecordType): RequestHandler {
     return async (request, response) => {
       await runOwnerWrite(dependencies, request, async context => {
-        const id = getPathId(request, type, context.ownerId);
+        const id = parseRecordId(request, type, context.ownerId);
         // An unknown UUID can be another user's, whereas a catalogue id is everyone's.
         const isUuid = RECORD_ID_FIELDS[type] === 'id';
         if (isUuid && (await findRecord(context, type, id)) === undefined) {

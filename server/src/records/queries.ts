@@ -162,47 +162,38 @@ export function writeTombstones(
   );
 }
 
-/** The last change is the one that reaches `MAX_PAGE_ITEM_COUNT` or `MAX_PAGE_BYTE_COUNT`. */
-async function listChanges(
+/** The last change of a page is the one that reaches `MAX_PAGE_ITEM_COUNT` or `MAX_PAGE_BYTE_COUNT`. */
+export async function getChangePage(
   { database, ownerId }: OwnerScope,
   sinceRevision: number,
-) {
-  const { rows } = await database.query<RecordChange & { revision: number }>(
-    `SELECT type, id, revision, json_text::json AS record FROM (
-      SELECT *, sum(octet_length(json_text)) OVER (ORDER BY revision) - octet_length(json_text) AS byte_offset
-      FROM (
-        SELECT type, id, revision, coalesce(content::text, 'null') AS json_text FROM records
-        WHERE owner_id = $1 AND revision > $2 ORDER BY revision LIMIT $3
-      ) AS changes
-    ) AS page
-    WHERE byte_offset < $4 ORDER BY revision`,
+): Promise<ChangePage> {
+  const { rows } = await database.query<{
+    epoch: string;
+    lastRevision: number;
+    items: (RecordChange & { revision: number })[];
+  }>(
+    `WITH change AS (
+      SELECT type, id, revision, content AS record FROM records
+      WHERE owner_id = $1 AND revision > $2 ORDER BY revision LIMIT $3
+    ), item AS MATERIALIZED (
+      SELECT revision, to_json(change) AS body FROM change
+    ), page AS (
+      SELECT *, sum(octet_length(body::text)) OVER (ORDER BY revision) - octet_length(body::text) AS byte_offset
+      FROM item
+    )
+    SELECT sync_epoch AS epoch, revision AS "lastRevision",
+      to_json(ARRAY(SELECT body FROM page WHERE byte_offset < $4 ORDER BY page.revision)) AS items
+    FROM accounts WHERE id = $1`,
     [ownerId, sinceRevision, MAX_PAGE_ITEM_COUNT, MAX_PAGE_BYTE_COUNT],
   );
-  return rows;
-}
-
-export async function getChangePage(
-  scope: OwnerScope,
-  sinceRevision: number,
-): Promise<ChangePage> {
-  const { rows } = await scope.database.query<{
-    epoch: string;
-    revision: number;
-  }>('SELECT sync_epoch AS epoch, revision FROM accounts WHERE id = $1', [
-    scope.ownerId,
-  ]);
-  const [account] = rows;
-  if (!account) {
-    throw createAccountDeletedError(scope.ownerId);
+  if (!rows[0]) {
+    throw createAccountDeletedError(ownerId);
   }
-  const items =
-    sinceRevision < account.revision
-      ? await listChanges(scope, sinceRevision)
-      : [];
+  const { epoch, lastRevision, items } = rows[0];
   const revision = items.at(-1)?.revision ?? sinceRevision;
-  const hasNextPage = items.length > 0 && revision < account.revision;
+  const hasNextPage = items.length > 0 && revision < lastRevision;
   return {
-    epoch: account.epoch,
+    epoch,
     items,
     revision,
     nextCursor: hasNextPage ? String(revision) : undefined,

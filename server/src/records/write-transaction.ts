@@ -31,25 +31,28 @@ export async function getOwnerScope(
 }
 
 /**
- * Authenticates `request` and runs `write` in one transaction under the owner's lock, unless
- * its `Idempotency-Key` is already applied. Returns the scope in which to read the result.
+ * Authenticates `request` and runs `write` in one transaction under the owner's lock, unless its
+ * `Idempotency-Key` is already applied. Either way, it returns what `readResult` then reads.
  */
-export async function runOwnerWrite(
+export async function runOwnerWrite<Result>(
   dependencies: RecordsDependencies,
   request: Request,
   write: (context: WriteContext) => Promise<void>,
-): Promise<OwnerScope> {
+  readResult?: (scope: OwnerScope) => Promise<Result>,
+): Promise<Result | undefined> {
   const { pool, clock, catalogCache } = dependencies;
-  const scope = await getOwnerScope(dependencies, request);
+  // Both come first: a transaction that waits for a second connection can exhaust the pool.
+  const [ownerId, { spotsById }] = await Promise.all([
+    authenticateRequest(dependencies, request),
+    catalogCache.getCatalog(),
+  ]);
   const key = parseInput(headersSchema, request.headers)['idempotency-key'];
-  // Read first: a transaction that waits for a second connection can exhaust the pool.
-  const { spotsById } = await catalogCache.getCatalog();
-  await runTransaction(pool, async database => {
-    const context = { ...scope, database, now: clock.now(), spotsById };
+  return runTransaction(pool, async database => {
+    const context = { database, ownerId, now: clock.now(), spotsById };
     await lockOwner(context);
     if (key === undefined || (await insertIdempotencyKey(context, key))) {
       await write(context);
     }
+    return readResult?.(context);
   });
-  return scope;
 }
