@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import bundledSpecies from '../catalog/build/species.json';
+import bundledSpots from '../catalog/build/spots.json';
 import { listSpotNames } from './support/explore';
 import { launchWithLogs } from './support/logbook-flow';
 import { createLogInput } from './support/records';
@@ -127,17 +129,21 @@ describe('Species Detail', () => {
   });
 
   test('warns of a hazard', async () => {
-    await renderApp(createTestDevice(), {
-      route: getSpeciesRoute('reef-stonefish'),
-    });
+    const { id } = bundledSpecies.items.find(
+      ({ hazard }) => hazard === 'venomousSpines',
+    );
+
+    await renderApp(createTestDevice(), { route: getSpeciesRoute(id) });
 
     expect(screen.getByText(/^Venomous spines\./)).toBeOnTheScreen();
   });
 
   test('lists the nearest spot first once the position is known', async () => {
-    const position = { lat: 33.2275, lon: 126.5665 };
-    await renderApp(createTestDevice({ position }), {
-      route: getSpeciesRoute('giant-carnation-coral'),
+    const { lat, lon, speciesIds } = bundledSpots.items.find(
+      ({ id }) => id === 'kr-munseom',
+    );
+    await renderApp(createTestDevice({ position: { lat, lon } }), {
+      route: getSpeciesRoute(speciesIds[0]),
     });
 
     await pressControl('Sort by distance');

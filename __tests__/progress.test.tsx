@@ -46,7 +46,6 @@ describe('a first log with one species', () => {
 
   test('is listed as dive #1 on Species Detail', async () => {
     await saveFirstLog();
-
     await findTurtleCard();
 
     await pressControl('Green turtle, collected');

@@ -59,21 +59,22 @@ export function AchievementGrid({
   progressList: AchievementProgress[];
 }) {
   const styles = useStyles();
-  const [selected, setSelected] = useState<AchievementProgress>();
+  const [selectedProgress, setSelectedProgress] =
+    useState<AchievementProgress>();
   return (
     <View style={styles.grid}>
       {progressList.map(progress => (
         <View key={progress.achievement.id} style={styles.cell}>
           <AchievementCard
             progress={progress}
-            onPress={() => setSelected(progress)}
+            onPress={() => setSelectedProgress(progress)}
           />
         </View>
       ))}
-      {selected && (
+      {selectedProgress && (
         <AchievementSheet
-          progress={selected}
-          onClose={() => setSelected(undefined)}
+          progress={selectedProgress}
+          onClose={() => setSelectedProgress(undefined)}
         />
       )}
     </View>

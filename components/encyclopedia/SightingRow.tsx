@@ -1,24 +1,23 @@
 import type { CollectionEntry } from '@sumbi/models/collection';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, PAGE_MARGIN } from '../../stylesheets/theme';
 import { Text, Touchable, useFormatter } from '../common';
-import { useDescribeSpot } from '../logbook';
+import { useDescribeSpot, useRowStyles } from '../logbook';
 import { SpeciesImage, useOpenSpecies } from '../species';
 
 export function SightingRow({ entry }: { entry: CollectionEntry }) {
   const { t } = useTranslation();
   const { localizeText, formatWallClock } = useFormatter();
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const openSpecies = useOpenSpecies();
   const describeSpot = useDescribeSpot();
   const { species, logs, firstLogId, firstSeenAt } = entry;
   const firstLog = logs.find(log => log.id === firstLogId);
 
   return (
-    <Touchable onPress={() => openSpecies(species.id)} style={styles.row}>
+    <Touchable onPress={() => openSpecies(species.id)} style={rowStyles.row}>
       <SpeciesImage speciesId={species.id} style={styles.image} />
-      <View style={styles.text}>
+      <View style={rowStyles.text}>
         <Text variant="rowTitle" testID="species-name">
           {localizeText(species.names)}
         </Text>
@@ -38,16 +37,4 @@ export function SightingRow({ entry }: { entry: CollectionEntry }) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: 8,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.divider,
-  },
-  image: { width: 84 },
-  text: { flex: 1 },
-}));
+const styles = StyleSheet.create({ image: { width: 84 } });

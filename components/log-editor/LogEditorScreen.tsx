@@ -14,7 +14,7 @@ function DraftLoader(props: ScreenProps<'LogEditor'> & { onRestart(): void }) {
   const { createUuid } = useDeviceServices();
   const { params } = props.route;
 
-  const [loaded] = useState(() => {
+  const [formProps] = useState(() => {
     const { ownerStorage } = stores.account.getState();
     const draft = ownerStorage && readLogDraft(ownerStorage, params);
     if (draft) {
@@ -29,7 +29,7 @@ function DraftLoader(props: ScreenProps<'LogEditor'> & { onRestart(): void }) {
     );
   });
 
-  return loaded ? <LogForm {...props} {...loaded} /> : <DiveNotFound />;
+  return formProps ? <LogForm {...props} {...formProps} /> : <DiveNotFound />;
 }
 
 export function LogEditorScreen(props: ScreenProps<'LogEditor'>) {

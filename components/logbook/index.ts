@@ -5,6 +5,7 @@ export * from './DiveRow';
 export * from './format-gas-mix';
 export * from './LogbookScreen';
 export * from './LogDiveButton';
+export * from './row-styles';
 export * from './SpotDivesSection';
 export * from './use-describe-spot';
 export * from './use-log-sync-state';

@@ -7,8 +7,8 @@ import { useAppStore } from '../common';
 import { useNumberedDives } from './use-numbered-dives';
 
 /** All screens share one index for each version of the catalogue. */
-const getDiveSearch = memoize((spotsById: CatalogState['spotsById']) =>
-  createDiveSearch(spotsById, COUNTRY_NAMES),
+const getDiveSearch = memoize((catalog: CatalogState) =>
+  createDiveSearch(catalog, COUNTRY_NAMES),
 );
 
 /** Yields to input and rendering before each task. Returns a function that cancels the remaining tasks. */
@@ -32,8 +32,9 @@ function scheduleTasks(tasks: (() => void)[]): () => void {
 /** The dives that match `query`, from oldest to newest. Indexing starts on mount, before the user types. */
 export function useDiveSearch(query: string): readonly NumberedDive[] {
   const dives = useNumberedDives();
-  const { listIndexingTasks, searchDives } = useAppStore('catalog', state =>
-    getDiveSearch(state.spotsById),
+  const { listIndexingTasks, searchDives } = useAppStore(
+    'catalog',
+    getDiveSearch,
   );
   useEffect(
     () => scheduleTasks(listIndexingTasks(dives)),

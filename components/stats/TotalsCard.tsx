@@ -5,7 +5,7 @@ import { useFormatter } from '../common';
 import { FigureGrid, type Figure } from './FigureGrid';
 
 /** From this total on, the minutes are dropped so that the figure fits its column. */
-const WHOLE_HOURS_FROM_MIN = 600;
+const WHOLE_HOURS_THRESHOLD_MIN = 600;
 
 interface TotalsCardProps {
   dives: readonly NumberedDive[];
@@ -23,7 +23,7 @@ export function TotalsCard({
   const { formatDuration, formatMeasure } = useFormatter();
   const { diveCount, bottomTimeMin, maxDepthM } = computeDiveTotals(dives);
   const shownTimeMin =
-    bottomTimeMin < WHOLE_HOURS_FROM_MIN
+    bottomTimeMin < WHOLE_HOURS_THRESHOLD_MIN
       ? bottomTimeMin
       : bottomTimeMin - (bottomTimeMin % 60);
 

@@ -7,13 +7,14 @@ const munseom = {
   regionName: { en: 'Jeju', ko: '제주' },
   aliases: [],
 };
-const createSearch = () =>
-  createDiveSearch(new Map([['kr-munseom', munseom]]), {
-    CW: { en: 'Curaçao' },
-  });
+const catalog = {
+  spotsById: new Map([['kr-munseom', munseom]]),
+  speciesById: new Map([['manta', { names: { en: 'Reef manta ray' } }]]),
+};
+const createSearch = () => createDiveSearch(catalog, { CW: { en: 'Curaçao' } });
 const dives = createNumberedDives([
   { buddy: 'Instructor', notes: 'Strong current' },
-  { notes: 'Night dive, no current' },
+  { notes: 'Night dive, no current', speciesIds: ['removed', 'manta'] },
   { spotId: 'cw-removed', spotName: 'Old Pier', countryCode: 'CW' },
 ]);
 
@@ -24,6 +25,7 @@ test.each([
   ['a region', 'jeju', [1, 2]],
   ['a country', 'curacao', [3]],
   ['the name of a removed spot', 'pier', [3]],
+  ['a species', 'manta ray', [2]],
   ['a buddy', 'INSTR', [1]],
   ['words of the spot and the notes', 'night munseom', [2]],
   ['a dive number', '#3', [3]],

@@ -1,5 +1,5 @@
 import { chunk, memoize } from 'es-toolkit';
-import type { Spot } from '../catalog';
+import type { Species, Spot } from '../catalog';
 import type { LocalizedText } from '../language';
 import type { DiveLog } from '../records';
 import { createQueryPredicate, createSearchText } from '../search';
@@ -9,15 +9,20 @@ import type { NumberedDive } from './numbering';
 /** Small enough for a batch to fit in one frame without a JIT compiler. */
 const INDEX_BATCH_SIZE = 100;
 
+interface SearchCatalog {
+  spotsById: ReadonlyMap<string, Pick<Spot, 'name' | 'regionName' | 'aliases'>>;
+  speciesById: ReadonlyMap<string, Pick<Species, 'names'>>;
+}
+
 /**
- * Creates an index of the spot, region and country in every language, and of the buddy,
- * notes, suit and gear.
+ * Creates an index of the spot, region, country and species in every language, and of
+ * the buddy, notes, suit and gear.
  */
 export function createDiveSearch(
-  spotsById: ReadonlyMap<string, Pick<Spot, 'name' | 'regionName' | 'aliases'>>,
+  { spotsById, speciesById }: SearchCatalog,
   countryNames: Record<string, LocalizedText>,
 ) {
-  // Normalizing is the slow step, so each spot and each log is normalized once.
+  // Normalizing is the slow step, so each spot, species and log is normalized once.
   const getSpotText = memoize(
     ({ spotId, spotName, countryCode }: DiveLog) => {
       const { name, regionName, aliases = [] } = spotsById.get(spotId) ?? {};
@@ -30,13 +35,20 @@ export function createDiveSearch(
     },
     { getCacheKey: log => `${log.spotId} ${log.countryCode} ${log.spotName}` },
   );
+  const getSpeciesText = memoize((speciesId: string) =>
+    createSearchText(Object.values(speciesById.get(speciesId)?.names ?? {})),
+  );
   const textsByLog = new WeakMap<DiveLog, string>();
 
   function getLogText(log: DiveLog): string {
     let text = textsByLog.get(log);
     if (text === undefined) {
       const { buddy, notes, suit, gear } = log;
-      text = getSpotText(log) + createSearchText([buddy, notes, suit, gear]);
+      text = [
+        getSpotText(log),
+        ...log.speciesIds.map(getSpeciesText),
+        createSearchText([buddy, notes, suit, gear]),
+      ].join('');
       textsByLog.set(log, text);
     }
     return text;

@@ -48,7 +48,8 @@ export const logbook = {
   },
   noResults: {
     title: 'No dives found',
-    message: 'Try a spot, a buddy, a dive number or a word from your notes.',
+    message:
+      'Try a spot, a buddy, a species, a dive number or a word from your notes.',
   },
   emptyGroup: {
     title: 'No dives left here',

@@ -50,7 +50,8 @@ export const logbook: Translation<typeof english> = {
   },
   noResults: {
     title: 'ログが見つかりません',
-    message: 'ポイント、バディ、ダイブ番号、メモの言葉で検索してみてください。',
+    message:
+      'ポイント、バディ、生き物、ダイブ番号、メモの言葉で検索してみてください。',
   },
   emptyGroup: {
     title: '該当するログはありません',

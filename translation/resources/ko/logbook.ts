@@ -51,7 +51,7 @@ export const logbook: Translation<typeof english> = {
   },
   noResults: {
     title: '검색 결과가 없습니다',
-    message: '포인트, 버디, 다이빙 번호나 메모 속 단어로 검색해 보세요.',
+    message: '포인트, 버디, 생물, 다이빙 번호나 메모 속 단어로 검색해 보세요.',
   },
   emptyGroup: {
     title: '남은 다이빙이 없습니다',

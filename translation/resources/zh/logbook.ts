@@ -50,7 +50,7 @@ export const logbook: Translation<typeof english> = {
   },
   noResults: {
     title: '未找到潜水记录',
-    message: '试试潜点、潜伴、潜水编号或备注中的词语。',
+    message: '试试潜点、潜伴、生物、潜水编号或备注中的词语。',
   },
   emptyGroup: {
     title: '这里已没有潜水记录',
