@@ -18,7 +18,7 @@ export const achievements: Translation<typeof english> = {
   metrics: {
     dives: '本数',
     countries: '国・地域',
-    species: '海の生きもの',
+    species: '海の生き物',
     maxDepth: '水深',
     bottomTimeMin: '潜水時間',
     reviews: 'レビュー',
@@ -27,7 +27,7 @@ export const achievements: Translation<typeof english> = {
   goals: {
     dives_other: 'ダイビングを{{count, number}}本記録する',
     countries_other: '{{count, number}}の国・地域で潜る',
-    species_other: '生きものを{{count, number}}種集める',
+    species_other: '生き物を{{count, number}}種集める',
     reviews_other: '{{count, number}}か所のポイントにレビューを書く',
     mySpots_other: 'マイポイントを{{count, number}}か所追加する',
     maxDepth_other:

@@ -2,7 +2,7 @@ import type { encyclopedia as english } from '../en/encyclopedia';
 import type { Translation } from '../translation';
 
 export const encyclopedia: Translation<typeof english> = {
-  search: '海の生きものを検索',
+  search: '海の生き物を検索',
   allCategories: 'すべて',
   categories: {
     fish: '魚類',
@@ -11,7 +11,7 @@ export const encyclopedia: Translation<typeof english> = {
     mammal: '哺乳類',
     reptile: '爬虫類',
     coral: 'サンゴ',
-    other: 'その他の生きもの',
+    other: 'その他の生き物',
   },
   collectedSpecies: '{{name}}、収集済み',
   uncollectedSpecies: '{{name}}、未収集',
@@ -26,13 +26,13 @@ export const encyclopedia: Translation<typeof english> = {
   noMatches: {
     title: '見つかりませんでした',
     message: '短い名前、ほかの言語の名前、学名でお試しください。',
-    otherCategories: 'ほかのカテゴリーに該当する生きものがいます。',
+    otherCategories: 'ほかのカテゴリーに該当する生き物がいます。',
     searchAll: 'すべてのカテゴリーで検索',
-    showAll: 'すべての生きものを表示',
+    showAll: 'すべての生き物を表示',
   },
   missing: {
-    title: '生きものが見つかりません',
-    message: 'この生きものは図鑑から削除されました。',
+    title: '生き物が見つかりません',
+    message: 'この生き物は図鑑から削除されました。',
   },
   category: '分類',
   size: '大きさ',
@@ -57,7 +57,7 @@ export const encyclopedia: Translation<typeof english> = {
       score: 'コンディションの良い順',
     },
     locate: '近い順にする',
-    empty: 'この生きものが登録されたポイントはまだありません。',
+    empty: 'この生き物が登録されたポイントはまだありません。',
   },
   sightings: {
     title: 'あなたの観察記録',
@@ -73,7 +73,7 @@ export const encyclopedia: Translation<typeof english> = {
     empty: {
       title: 'コレクションを始めましょう',
       message:
-        '出会った生きものをログに追加するか、図鑑で「見た」に登録してください。',
+        '出会った生き物をログに追加するか、図鑑で「見た」に登録してください。',
     },
     seeAll: '一覧を見る',
   },

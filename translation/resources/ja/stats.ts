@@ -11,7 +11,7 @@ export const stats: Translation<typeof english> = {
     bottomTime: '総潜水時間',
     deepest: '最大水深',
     countries: '訪問国・地域',
-    species: '生きもの',
+    species: '生き物',
     spots: 'ポイント',
     achievements: '実績',
     days: '潜った日数',
