@@ -25,7 +25,7 @@ export const settings: Translation<typeof english> = {
   signOut: {
     title: 'ログアウト',
     synced: {
-      title: 'この端末からログアウトしますか？',
+      title: 'ログアウトしますか？',
       message:
         'ログブックはアカウントに残り、この端末からは消去されます。再ログインにはインターネット接続が必要です。',
       confirm: 'ログアウト',
