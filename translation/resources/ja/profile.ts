@@ -6,7 +6,7 @@ export const profile: Translation<typeof english> = {
   guest: {
     title: 'スンビをあなた専用に',
     message:
-      'ログインすると、ダイブの記録、お気に入りの保存、生きものやバッジの収集ができます。',
+      'ログインすると、ダイブの記録、お気に入りの保存、生き物やバッジの収集ができます。',
     languageAndUnits: '言語と単位',
   },
 };

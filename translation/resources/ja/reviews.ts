@@ -38,7 +38,7 @@ export const reviews: Translation<typeof english> = {
       outstanding: '最高',
     },
     text: '感想（任意）',
-    placeholder: '見られた生きもの、透明度、流れ、エントリーのコツなど',
+    placeholder: '見られた生き物、透明度、流れ、エントリーのコツなど',
     length: '{{length, number}} / {{maxLength, number}}',
     publicNote: 'レビューは「{{name}}」の名前で公開されます。',
     post: 'レビューを投稿',

@@ -2,7 +2,7 @@ import type { signIn as english } from '../en/sign-in';
 import type { Translation } from '../translation';
 
 export const signIn: Translation<typeof english> = {
-  tagline: 'ダイブの記録もお気に入りも、出会った生きものも、どの端末からでも。',
+  tagline: 'ダイブの記録もお気に入りも、出会った生き物も、どの端末からでも。',
   sessionExpired:
     '同期を続けるには、もう一度ログインしてください。保存した内容はこの端末に残っています。',
   privacyLink: 'データの取り扱いについて',

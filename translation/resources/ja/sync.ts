@@ -51,7 +51,7 @@ export const sync: Translation<typeof english> = {
     profile_other: 'プロフィールと設定',
     favorite_other: 'お気に入り',
     review_other: 'レビュー',
-    seenSpecies_other: '出会った生きもの',
+    seenSpecies_other: '出会った生き物',
     achievementUnlock_other: '実績',
     mySpot_other: 'マイポイント',
     diveLog_other: 'ダイブログ',
