@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createNativeComponents } from './native-components';
 import { NativeMapView } from './NativeMapView';
 
+jest.mock('./NativeDateTimePicker', () => ({}));
 jest.mock('./NativeMapView', () => ({ NativeMapView: jest.fn() }));
 jest.mock('./NativeVideo', () => ({}));
 
