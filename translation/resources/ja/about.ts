@@ -8,12 +8,12 @@ export const about: Translation<typeof english> = {
   version: 'バージョン {{version}}',
   catalogTitle: 'ポイント情報について',
   catalogNote:
-    '説明、水深、難易度、イラストはAIモデルが作成したもので、実測に基づくものではありません。位置と生物は、下記の公開データに記録がある場合に照合しています。潜る前に必ず現地のショップにご確認ください。',
+    '説明、水深、難易度、イラストはAIモデルが作成したもので、実測に基づくものではありません。位置と生き物は、下記の公開データに記録がある場合に照合しています。潜る前に必ず現地のショップに確認してください。',
   creditsTitle: 'データの出典',
   creditRoles: {
     positions: 'ポイントの位置',
-    positionsAndRanges: 'ポイントの位置と生物の分布',
-    species: '生物の名前と分布',
+    positionsAndRanges: 'ポイント位置と生き物の分布',
+    species: '種名と分布',
     weather: '気象・海況予報',
     tides: '検潮所',
     countries: '国名と境界',
@@ -22,7 +22,7 @@ export const about: Translation<typeof english> = {
     title: 'プライバシー',
     guests: {
       title: 'アカウントなしで使う場合',
-      text: 'ログインコードを請求するまで、サーバーにあなたの情報を保存しません。アカウントの有無にかかわらず、広告、利用分析、トラッキングはありません。',
+      text: 'ログインコードをリクエストするまで、サーバーに利用者の情報は保存しません。アカウントの有無にかかわらず、広告、利用分析、トラッキングはありません。',
     },
     location: {
       title: '位置情報',
@@ -38,7 +38,7 @@ export const about: Translation<typeof english> = {
     },
     phone: {
       title: '端末に保存される情報',
-      text: '海の上でも使えるよう、データのコピーをこの端末に保存します。ログアウトすると消去されます。iPhoneでは、iCloudやパソコンのバックアップにこのコピーが含まれることがあります。',
+      text: '海の上でも使えるよう、データのコピーをこの端末に保存します。ログアウトすると削除されます。iPhoneでは、iCloudやパソコンのバックアップにこのコピーが含まれることがあります。',
     },
     reviews: {
       title: 'ほかの人に見える情報',

@@ -31,8 +31,8 @@ export const achievements: Translation<typeof english> = {
     reviews_other: '{{count, number}}か所のポイントにレビューを書く',
     mySpots_other: 'マイポイントを{{count, number}}か所追加する',
     maxDepth_other:
-      '認定の範囲内で、水深{{count, number}} {{unit}}のダイビングを記録する',
-    bottomTimeMin_other: '合計{{count, number}}時間を水中で過ごす',
+      '受けた講習の範囲内で、水深{{count, number}} {{unit}}のダイビングを記録する',
+    bottomTimeMin_other: '合計{{count, number}}時間潜る',
   },
   toast: {
     single: '実績を達成しました',

@@ -27,7 +27,7 @@ export const common: Translation<typeof english> = {
   regionAndCountry: '{{country}}・{{region}}',
   errors: {
     networkError:
-      '接続できません。電波状況を確認して、もう一度お試しください。',
+      '接続できません。通信状況を確認して、もう一度お試しください。',
     rateLimited: '試行回数が多すぎます。しばらくしてからお試しください。',
     server: 'ただいま処理できません。しばらくしてからお試しください。',
     unexpected:
@@ -36,7 +36,7 @@ export const common: Translation<typeof english> = {
   discardChanges: {
     title: '変更を破棄しますか？',
     message: '入力した内容はまだ保存されていません。',
-    confirm: '破棄する',
+    confirm: '破棄',
     cancel: '編集を続ける',
   },
   crash: {

@@ -26,8 +26,8 @@ export const encyclopedia: Translation<typeof english> = {
   noMatches: {
     title: '見つかりませんでした',
     message: '短い名前、ほかの言語の名前、学名でお試しください。',
-    otherCategories: 'ほかのカテゴリーに該当する生き物がいます。',
-    searchAll: 'すべてのカテゴリーで検索',
+    otherCategories: 'ほかの分類に該当する生き物がいます。',
+    searchAll: 'すべての分類で検索',
     showAll: 'すべての生き物を表示',
   },
   missing: {
@@ -38,34 +38,33 @@ export const encyclopedia: Translation<typeof english> = {
   size: '大きさ',
   maxSize: '最大 {{size}}',
   hazards: {
-    venomousSpines:
-      '毒のあるトゲを持ちます。手や足をつく場所に注意してください。',
+    venomousSpines: 'トゲに毒があります。手や足をつく場所に注意してください。',
     venomousBite:
-      'かまれると毒が危険です。決して触らず、かまれたらすぐに救急を呼んでください。',
+      '毒があり、かまれると危険です。決して触らず、かまれたらすぐに救急を呼んでください。',
     sting: '触れると刺されます。肌を覆い、触らないでください。',
     bite: 'かむことがあります。距離を保ち、餌付けや追い込みはしないでください。',
     sharpSpines: '鋭いトゲでけがをすることがあります。触らないでください。',
     toxic: '毒があります。決して食べたり触ったりしないでください。',
     largeAnimal:
-      '大きく力の強い動物です。十分に距離をとり、尾に近づかないでください。',
+      '大きく力の強い生き物です。十分に距離をとり、尾に近づかないでください。',
   },
   spots: {
     title: '出会えるポイント',
     showOnMap: '地図で見る',
     sort: {
       distance: '近い順',
-      score: 'コンディションの良い順',
+      score: 'スコアが高い順',
     },
     locate: '近い順にする',
     empty: 'この生き物が登録されたポイントはまだありません。',
   },
   sightings: {
-    title: 'あなたの観察記録',
+    title: '出会いの記録',
     first: '初めて見た日',
     marked: '「見た」に登録済み',
     mark: '「見た」に登録',
     unmark: '登録を解除',
-    showMore: 'ダイビングをもっと見る',
+    showMore: 'ログをもっと見る',
   },
   collection: {
     title: 'コレクション',
@@ -75,7 +74,7 @@ export const encyclopedia: Translation<typeof english> = {
       message:
         '出会った生き物をログに追加するか、図鑑で「見た」に登録してください。',
     },
-    seeAll: '一覧を見る',
+    seeAll: 'すべて見る',
   },
   open: '図鑑を開く',
 };

@@ -42,7 +42,7 @@ export const explore: Translation<typeof english> = {
     remove: '条件を解除：{{filter}}',
     reset: 'リセット',
     difficulty: '難易度',
-    activity: 'アクティビティ',
+    activity: '種目',
     entry: 'エントリー',
     siteType: '地形',
     season: 'シーズン',
@@ -66,10 +66,10 @@ export const explore: Translation<typeof english> = {
     waves: '波高 {{value}}',
   },
   notice: {
-    offline: '接続できません。スコア：{{asOf}}',
-    outdated: 'スコアが最新ではありません：{{asOf}}',
+    offline: 'オフラインです。{{asOf}}のスコアです。',
+    outdated: '最新のスコアではありません（{{asOf}}）。',
     offlineWithoutScores:
-      '接続できません。オンラインに戻るとスコアが表示されます。',
+      'オフラインです。オンラインに戻るとスコアが表示されます。',
     unavailable: '現在、海況を取得できません。',
   },
   months: {

@@ -2,15 +2,15 @@ import type { importExport as english } from '../en/import-export';
 import type { Translation } from '../translation';
 
 export const importExport: Translation<typeof english> = {
-  title: 'インポートとエクスポート',
+  title: '取り込みと書き出し',
   unknownSpot: '不明なポイント',
   syncIncomplete:
-    'この端末へのログブックのダウンロードが完了すると、インポートと書き出しができます。',
-  lastImport_other: '{{count, number}}本をインポート済み',
+    'この端末へのログブックのダウンロードが完了すると、取り込みと書き出しができます。',
+  lastImport_other: '{{count, number}}本を取り込みました',
   import: {
     title: 'これまでのログを取り込む',
     message:
-      '他のアプリ、ダイブコンピューターのソフト、表計算ソフトからログを書き出し、そのファイルを選んでください。保存する前に内容を確認できます。',
+      'ほかのアプリ、ダイブコンピューターのソフト、表計算ソフトからログを書き出し、そのファイルを選んでください。保存する前に内容を確認できます。',
     chooseFile: 'ファイルを選ぶ',
   },
   fileErrors: {
@@ -36,7 +36,7 @@ export const importExport: Translation<typeof english> = {
     hint: '{{totalCount}}列中{{mappedCount}}列を取り込みます。列をタップすると項目を変更できます。',
     untitled: '{{number}}列目',
     ignored: '取り込まない',
-    ignoredHeaders: 'インポートしない列：{{headers}}',
+    ignoredHeaders: '取り込まない列：{{headers}}',
     missing: '「{{field}}」の列を選んでください。',
     unanswered_other: 'あと{{count}}件の質問に答えてください。',
     continue: 'ログを確認',
@@ -45,7 +45,7 @@ export const importExport: Translation<typeof english> = {
     dateOrder: '「{{example}}」はどの日付ですか？',
     depth: '水深・透明度「{{example}}」の単位は？',
     temperature: '水温「{{example}}」の単位は？',
-    weight: 'ウエイト「{{example}}」の単位は？',
+    weight: 'ウェイト「{{example}}」の単位は？',
     pressure: '圧力「{{example}}」の単位は？',
     duration: '潜水時間「{{example}}」の単位は？',
     clockDuration: '潜水時間「{{example}}」の最初の数字の単位は？',
@@ -65,17 +65,17 @@ export const importExport: Translation<typeof english> = {
     dateTime: '日時',
     spotName: 'ポイント',
     location: '場所',
-    country: '国または地域',
+    country: '国・地域',
     maxDepthM: '最大水深',
     avgDepthM: '平均水深',
     durationMin: '潜水時間',
     waterTempC: '水温',
     visibilityM: '透明度',
-    activity: 'アクティビティ',
+    activity: '種目',
     buddy: 'バディ',
     notes: 'メモ',
     suit: 'スーツ',
-    weightsKg: 'ウエイト',
+    weightsKg: 'ウェイト',
     tankL: 'タンク',
     startPressureBar: '開始圧力',
     endPressureBar: '終了圧力',
@@ -84,20 +84,20 @@ export const importExport: Translation<typeof english> = {
     coordinates: '座標',
     lat: '緯度',
     lon: '経度',
-    spotId: 'Sumbiのポイント',
-    speciesIds: '出会った生物',
+    spotId: 'スンビのポイント',
+    speciesIds: '海の生き物',
     depthProfile: '水深プロファイル',
     createdAt: '作成日時',
     updatedAt: '更新日時',
   },
   preview: {
-    title: 'インポート内容の確認',
+    title: '取り込む内容の確認',
     nothingNew: '新しいログはありません',
     row: '行',
     mySpot: 'マイポイント',
     newDives: {
       label: '新規',
-      hint: 'インポートは後から取り消せます。',
+      hint: '取り込んだあとでも元に戻せます。',
       empty: 'このファイルから追加されるログはありません。',
     },
     duplicates: {
@@ -111,8 +111,8 @@ export const importExport: Translation<typeof english> = {
       empty: 'すべて読み込めました。',
     },
     newSpots_other:
-      '{{count, number}}か所をマイポイントに追加します。名前は後から変更できます。',
-    save_other: '{{count, number}}本をインポート',
+      '{{count, number}}か所をマイポイントに追加します。名前はあとから変更できます。',
+    save_other: '{{count, number}}本を取り込む',
   },
   reasons: {
     invalid: '{{field}}：読み取れません',
@@ -134,12 +134,12 @@ export const importExport: Translation<typeof english> = {
     shortened: '文章を短くして取り込みます。',
   },
   undo: {
-    action: '取り消す',
-    title: 'インポートを取り消しますか？',
+    action: '元に戻す',
+    title: '取り込みを元に戻しますか？',
     message:
-      '取り込んだログと、そのログだけが使うマイポイントを削除します。他のログは残ります。',
+      '取り込んだログと、そのログでしか使っていないマイポイントを削除します。ほかのログは残ります。',
     changed_other:
-      'このうち{{count, number}}本は、取り込んだ後に編集したか写真・動画を追加しています。',
+      'このうち{{count, number}}本は、取り込んだあとに編集したか写真・動画を追加しています。',
     remove_other: '{{count, number}}本を削除',
     removeUnchanged_other: '未変更の{{count, number}}本だけ削除',
     removeAll: '変更したログも含めて削除',
@@ -153,9 +153,9 @@ export const importExport: Translation<typeof english> = {
     empty: 'ログを記録すると、ここから書き出せます。',
     uddf: {
       action: 'UDDFで書き出す',
-      hint: '他のダイビングアプリ向け',
+      hint: 'ほかのログアプリ向け',
       sizeWarning:
-        'ログが多いため、UDDFファイルは大きすぎてSumbiに再インポートできない場合があります。バックアップにはCSVファイルを保存してください。',
+        'ログが多いため、UDDFファイルは大きすぎてスンビに取り込み直せない場合があります。バックアップにはCSVファイルを保存してください。',
     },
     csv: {
       action: 'CSVで書き出す',

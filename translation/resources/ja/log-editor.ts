@@ -15,14 +15,14 @@ export const logEditor: Translation<typeof english> = {
   details: '詳細（任意）',
   equipment: '器材',
   tankHint: 'ft³ではなく内容積です。80 ft³のAL80は11.1 Lです。',
-  wetsuit: '{{thicknessMm}}mmウエット',
+  wetsuit: '{{thicknessMm}}mmウェット',
   drysuit: 'ドライスーツ',
   addSpecies: '生き物を追加',
   removeSpecies: '{{name}}を削除',
   placeholders: {
     buddy: '複数の場合は「、」で区切る',
     notes: '覚えておきたいことは？',
-    gear: 'コンピューター、カメラ、ライト…',
+    gear: 'ダイコン、カメラ、ライトなど',
   },
   draftRestored: '書きかけのログを復元しました。',
   startOver: '最初から',
@@ -31,7 +31,7 @@ export const logEditor: Translation<typeof english> = {
   errors: {
     range: '{{min}}〜{{max}} {{unit}}',
     wholeMinutes: '45のように整数で入力してください。',
-    futureDate: '現地ではまだ未来の日時です。',
+    futureDate: '現地時刻で未来の日時になっています。',
     exceedsMaxDepth: '最大水深以下にしてください。',
     exceedsStartPressure: '開始圧力以下にしてください。',
     logbookFull:

@@ -13,7 +13,7 @@ export const logbook: Translation<typeof english> = {
   logDive: 'ダイビングを記録',
   logDiveHere: 'ここでのダイビングを記録',
   logFirstDive: '最初のダイビングを記録',
-  divesHere: 'ここでのダイビング',
+  divesHere: 'このポイントのログ',
   diveNumber: '{{diveNumber}}本目のダイビング',
   year: '{{year}}年',
   mySpot: 'マイポイント',
@@ -22,7 +22,7 @@ export const logbook: Translation<typeof english> = {
   noBuddy: 'バディの記録なし',
   groupTotals: '{{bottomTime}} · 最大水深 {{depth}}',
   matching: '「{{query}}」の検索結果',
-  importExport: 'インポートとエクスポート',
+  importExport: '取り込みと書き出し',
   totals: {
     dives: '本数',
     bottomTime: '総潜水時間',
@@ -30,7 +30,7 @@ export const logbook: Translation<typeof english> = {
   },
   syncStates: {
     pending: '同期待ち',
-    rejected: 'このダイビングの変更を同期できませんでした。',
+    rejected: 'このログの変更を同期できませんでした。',
   },
   draft: {
     message: '書きかけのログがあります。',
@@ -46,16 +46,16 @@ export const logbook: Translation<typeof english> = {
   empty: {
     title: 'まだログがありません',
     message: 'ポイント、水深、潜水時間だけで記録できます。圏外でも使えます。',
-    import: 'ログブックをインポート',
+    import: 'ログブックを取り込む',
   },
   noResults: {
     title: 'ログが見つかりません',
     message:
-      'ポイント、バディ、生き物、ダイブ番号、メモの言葉で検索してみてください。',
+      'ポイント、バディ、生き物、ログ番号、メモの言葉で検索してみてください。',
   },
   emptyGroup: {
     title: '該当するログはありません',
-    message: '戻ってほかのログをご覧ください。',
+    message: '前の画面に戻ると、ほかのログを確認できます。',
   },
   notFound: {
     title: 'このログは見つかりません',
@@ -63,7 +63,7 @@ export const logbook: Translation<typeof english> = {
   },
   fields: {
     spotId: 'ポイント',
-    activity: '種類',
+    activity: '種目',
     maxDepthM: '最大水深',
     avgDepthM: '平均水深',
     durationMin: '潜水時間',
@@ -71,7 +71,7 @@ export const logbook: Translation<typeof english> = {
     visibilityM: '透明度',
     suit: 'スーツ',
     tankL: 'タンク容量',
-    weightsKg: 'ウエイト',
+    weightsKg: 'ウェイト',
     startPressureBar: '開始圧力',
     endPressureBar: '終了圧力',
     oxygenPercent: '酸素濃度',
@@ -88,13 +88,13 @@ export const logbook: Translation<typeof english> = {
     surfaceInterval: '水面休息',
     tank: 'タンク',
     pressure: '圧力',
-    firstSighting: 'はじめての出会い',
+    firstSighting: '初めての出会い',
     sighting: '{{sightingNumber}}回目',
-    savedOffline: 'この端末に保存しました。オンラインになると同期されます。',
+    savedOffline: 'この端末に保存しました。オンラインに戻ると同期されます。',
     review: '確認',
     previousDive: '前のダイビング',
     nextDive: '次のダイビング',
-    position: '{{lastDiveNumber}}本中 {{diveNumber}}本目',
+    position: '{{lastDiveNumber}}本中{{diveNumber}}本目',
   },
   deletion: {
     label: 'ログを削除',

@@ -36,13 +36,13 @@ export const media: Translation<typeof english> = {
     waitingForWifi:
       'この端末に保存しました。Wi-Fiに接続するとアップロードします。',
     onOtherPhone:
-      'アップロードを完了するには、別の端末でSumbiを開いてください。',
+      'アップロードを完了するには、別の端末でスンビを開いてください。',
     failed:
       'アップロードが完了しませんでした。ファイルはこの端末に残っています。',
     rejected:
       '読み込めないファイルがあります。再試行するか、ログを編集して削除してください。',
     overQuota:
-      'アカウントの保存容量（{{quotaGb}} GB）がいっぱいのため、ファイルはこの端末にのみ保存されています。写真や動画を一部削除してから再試行してください。',
+      'アカウントの保存容量（{{quotaGb}}GB）がいっぱいのため、ファイルはこの端末にのみ保存されています。写真や動画を一部削除してから再試行してください。',
   },
   errors: {
     cameraDenied:
@@ -53,13 +53,13 @@ export const media: Translation<typeof english> = {
       '読み込めないファイルは追加されませんでした。動画はMP4とMOVに対応しています。',
     videoTooLong:
       '{{maxDurationS}}秒を超える動画は追加されませんでした。写真アプリで短くしてください。',
-    photoTooLarge: '{{maxPhotoSizeMb}} MBを超える写真は追加されませんでした。',
+    photoTooLarge: '{{maxPhotoSizeMb}}MBを超える写真は追加されませんでした。',
     videoTooLarge:
-      '{{maxVideoSizeMb}} MBを超える動画は追加されませんでした。写真アプリで短くしてください。',
+      '{{maxVideoSizeMb}}MBを超える動画は追加されませんでした。写真アプリで短くしてください。',
     tooMany:
-      '写真と動画は1本につき{{maxCount}}件までのため、残りは追加されませんでした。',
+      '写真と動画はログ1本につき{{maxCount}}件までのため、残りは追加されませんでした。',
     overLimit:
-      '写真と動画は1本につき{{maxCount}}件までです。減らしてから保存してください。',
+      '写真と動画はログ1本につき{{maxCount}}件までです。減らしてから保存してください。',
   },
   viewer: {
     position: '{{position}} / {{itemCount}}',

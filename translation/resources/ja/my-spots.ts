@@ -13,23 +13,23 @@ export const mySpots: Translation<typeof english> = {
     message: '別のキーワードでお試しください。',
   },
   list: {
-    search: '名前・国・メモで検索',
+    search: '名前・国・メモを検索',
     emptyTitle: '自分だけのポイントを記録',
     emptyMessage:
-      '掲載されていないハウスリーフや沈船を追加すると、予報の確認やログの記録ができます。ほかの人には表示されません。',
-    offline: '接続がありません。オンラインに戻るとスコアを更新します。',
+      '掲載されていないハウスリーフや採石場跡、沈船を追加すると、予報の確認やログの記録ができます。ほかの人には表示されません。',
+    offline: 'オフラインです。オンラインに戻るとスコアを更新します。',
     unavailable: '一部のスコアを取得できません。',
   },
   detail: {
     private: '自分だけに表示されるポイント',
     forecastScope:
-      '波高と水温は近くの海の値で、湖やセノーテには当てはまりません。',
+      '波高と水温は最寄りの海の値で、湖やセノーテには当てはまりません。',
     addPositionMessage: '位置を追加すると、海況と7日間の予報を確認できます。',
     addPosition: '位置を追加',
     delete: 'ポイントを削除',
     deleteTitle: 'このポイントを削除しますか？',
     deleteMessage:
-      'すべての端末から削除されます。ここで記録したダイブはログブックに残ります。',
+      'すべての端末から削除されます。ここで記録したダイビングはログブックに残ります。',
   },
   missing: {
     title: 'このポイントは削除されました',
@@ -40,10 +40,10 @@ export const mySpots: Translation<typeof english> = {
     rejected:
       'この内容は同期できませんでした。確認して、もう一度保存してください。',
     name: '名前',
-    nameHint: '必須なのは名前だけです。ほかは後から追加できます。',
+    nameHint: '必須なのは名前だけです。ほかはあとから追加できます。',
     difficulty: '難易度',
     maxDepth: '最大水深',
-    activities: 'アクティビティ',
+    activities: '種目',
     notes: 'メモ',
     notesPlaceholder: 'エントリー場所、駐車場、流れなど',
   },
@@ -53,7 +53,8 @@ export const mySpots: Translation<typeof english> = {
     readAs: '読み取った座標：{{coordinates}}',
     chooseOnMap: '地図で選ぶ',
     useLocation: '現在地を使う',
-    deniedMessage: '現在地をポイントにするには、設定で許可してください。',
+    deniedMessage:
+      '現在地をポイントにするには、設定で位置情報を許可してください。',
     mapHint: 'ピンがポイントに重なるよう地図を動かしてください。',
     confirm: 'この位置にする',
     errors: {

@@ -2,11 +2,11 @@ import type { profile as english } from '../en/profile';
 import type { Translation } from '../translation';
 
 export const profile: Translation<typeof english> = {
-  title: 'わたしのダイビング',
+  title: 'マイダイビング',
   guest: {
-    title: 'スンビをあなた専用に',
+    title: 'スンビをもっと楽しむ',
     message:
-      'ログインすると、ダイブの記録、お気に入りの保存、生き物やバッジの収集ができます。',
+      'ログインすると、ログやお気に入りを保存したり、生き物やバッジを集めたりできます。',
     languageAndUnits: '言語と単位',
   },
 };

@@ -17,7 +17,7 @@ export const recommendations: Translation<typeof english> = {
     '{{radius}}以内におすすめできるポイントがないため、世界のベストを表示しています。',
   locating: '現在地を取得しています…',
   emptyDay: {
-    title: 'ランキングに使える予報がありません',
+    title: 'おすすめに使える予報がありません',
     message: 'シーズンのおすすめは予報がなくても見られます。',
     action: 'シーズンのおすすめを見る',
   },

@@ -17,9 +17,9 @@ export const settings: Translation<typeof english> = {
   priorDives: {
     title: 'これまでの経験本数',
     explanation:
-      '以前のログブックの番号を引き継ぎます。変わるのはダイブ番号だけで、統計や実績には含まれません。',
+      '以前のログブックの番号を引き継ぎます。変わるのはログ番号だけで、統計や実績には含まれません。',
     label: '本数',
-    hint: '最初のログは#{{number}}になります。',
+    hint: '最初のログは{{number}}本目になります。',
     invalid: '0から{{max}}までの整数を入力してください。',
   },
   signOut: {
@@ -27,7 +27,7 @@ export const settings: Translation<typeof english> = {
     synced: {
       title: 'ログアウトしますか？',
       message:
-        'ログブックはアカウントに残り、この端末からは消去されます。再ログインにはインターネット接続が必要です。',
+        'ログブックはアカウントに残り、この端末からは削除されます。再ログインにはインターネット接続が必要です。',
       confirm: 'ログアウト',
     },
     unsynced: {
@@ -39,7 +39,7 @@ export const settings: Translation<typeof english> = {
   },
   deleteAccount: {
     title: 'アカウントを削除',
-    warning: 'この操作は取り消せません',
+    warning: 'この操作は元に戻せません',
     consequences:
       'ダイブログ、写真と動画、お気に入り、マイポイント、コレクション、実績はスンビから直ちに削除され、ほかの端末からも次の接続時に削除されます。\n\nレビューは「退会したダイバー」の投稿として残ります。',
     confirmationWord: '削除',

@@ -5,7 +5,7 @@ export const stats: Translation<typeof english> = {
   title: '統計',
   seeAll: 'すべての統計',
   allYears: '全期間',
-  allActivities: 'すべての種類',
+  allActivities: 'すべての種目',
   totals: {
     dives: '総本数',
     bottomTime: '総潜水時間',
@@ -33,9 +33,9 @@ export const stats: Translation<typeof english> = {
   byDepth: '最大水深別の本数',
   records: {
     title: '自己記録',
-    deepest: '最も深いダイビング',
-    longest: '最も長いダイビング',
-    coldest: '最も冷たいダイビング',
+    deepest: '最大水深',
+    longest: '最長潜水時間',
+    coldest: '最低水温',
   },
   averages: {
     depth: '平均最大水深',
@@ -43,7 +43,7 @@ export const stats: Translation<typeof english> = {
   },
   empty: {
     title: 'まだログがありません',
-    message: '最初のダイビングを記録すると、グラフと記録が表示されます。',
+    message: '最初のダイビングを記録すると、グラフと自己記録が表示されます。',
     action: 'ログをつける',
   },
 };

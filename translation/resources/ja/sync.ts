@@ -18,8 +18,8 @@ export const sync: Translation<typeof english> = {
       message: '変更を送受信しています。その間もアプリをそのまま使えます。',
     },
     offline: {
-      title: '接続がありません',
-      message: '保存した内容はこの端末に残り、接続が戻ると同期されます。',
+      title: 'オフラインです',
+      message: '保存した内容はこの端末に残り、オンラインに戻ると同期されます。',
     },
     failed: {
       title: '現在同期できません',
@@ -59,11 +59,11 @@ export const sync: Translation<typeof english> = {
   },
   causes: {
     futureDate:
-      'ダイブの日時が未来になっています。日時と端末の時計を確認してください。',
+      'ダイビングの日時が未来になっています。日時と端末の時計を確認してください。',
     invalid: '保存できない内容が含まれています。',
     deleted: '編集が同期される前に、別の端末で削除されました。',
-    logDeleted: '添付先のダイブログが削除されました。',
-    notInCatalog: '対象がスンビに掲載されなくなりました。',
+    logDeleted: '添付先のログが削除されました。',
+    notInCatalog: 'この項目はスンビでの掲載を終了しました。',
     accountLimit:
       'アカウントの上限（{{maxRecordCount, number}}件）に達しました。いくつか削除してから再試行してください。',
     mediaLimit:
@@ -71,7 +71,7 @@ export const sync: Translation<typeof english> = {
   },
   actions: {
     correct: '修正',
-    saveAsNew: '新規として保存',
+    saveAsNew: '新規保存',
     retry: '再試行',
   },
   resubmitted: '保存しました。次の同期で送信されます。',

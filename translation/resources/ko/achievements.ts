@@ -13,7 +13,7 @@ export const achievements: Translation<typeof english> = {
     bronze: '브론즈',
     silver: '실버',
     gold: '골드',
-    pearl: '진주',
+    pearl: '펄',
   },
   metrics: {
     dives: '다이빙 횟수',

@@ -27,13 +27,13 @@ export const common: Translation<typeof english> = {
   regionAndCountry: '{{country}} {{region}}',
   errors: {
     networkError: '연결할 수 없습니다. 네트워크를 확인하고 다시 시도해 주세요.',
-    rateLimited: '시도가 너무 많습니다. 잠시 후 다시 시도해 주세요.',
+    rateLimited: '시도 횟수가 너무 많습니다. 잠시 후 다시 시도해 주세요.',
     server: '지금은 처리할 수 없습니다. 잠시 후 다시 시도해 주세요.',
     unexpected:
       '처리하지 못했습니다. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
   },
   discardChanges: {
-    title: '변경 내용을 버릴까요?',
+    title: '변경 사항을 버릴까요?',
     message: '입력한 내용이 아직 저장되지 않았습니다.',
     confirm: '버리기',
     cancel: '계속 작성',

@@ -13,7 +13,7 @@ export const encyclopedia: Translation<typeof english> = {
     coral: '산호',
     other: '기타 생물',
   },
-  collectedSpecies: '{{name}}, 수집함',
+  collectedSpecies: '{{name}}, 수집됨',
   uncollectedSpecies: '{{name}}, 미수집',
   progress: '{{totalCount, number}}종 중 {{collectedCount, number}}종 수집',
   progressAfterCount: '/ {{totalCount, number}}종 수집',
@@ -38,9 +38,9 @@ export const encyclopedia: Translation<typeof english> = {
   size: '크기',
   maxSize: '최대 {{size}}',
   hazards: {
-    venomousSpines: '독가시가 있습니다. 손과 발을 짚는 곳을 조심하세요.',
+    venomousSpines: '독가시가 있습니다. 손을 짚거나 발을 디딜 때 조심하세요.',
     venomousBite:
-      '물리면 맹독에 중독될 수 있습니다. 절대 만지지 말고, 물리면 즉시 응급 치료를 받으세요.',
+      '물리면 독이 퍼집니다. 절대 만지지 말고, 물렸다면 즉시 응급 치료를 받으세요.',
     sting: '닿으면 쏘입니다. 피부를 가리고 만지지 마세요.',
     bite: '물 수 있습니다. 거리를 두고, 먹이를 주거나 몰아붙이지 마세요.',
     sharpSpines: '날카로운 가시에 다칠 수 있습니다. 만지지 마세요.',
@@ -52,28 +52,27 @@ export const encyclopedia: Translation<typeof english> = {
     showOnMap: '지도에서 보기',
     sort: {
       distance: '가까운 순',
-      score: '컨디션 좋은 순',
+      score: '점수 높은 순',
     },
-    locate: '거리순으로 보기',
+    locate: '가까운 순 정렬',
     empty: '아직 이 생물이 등록된 포인트가 없습니다.',
   },
   sightings: {
-    title: '나의 관찰 기록',
+    title: '만난 기록',
     first: '첫 만남',
-    marked: '본 생물로 표시함',
-    mark: '본 생물로 표시',
+    marked: '만남 표시됨',
+    mark: '만남 표시하기',
     unmark: '표시 해제',
-    showMore: '다이빙 더 보기',
+    showMore: '로그 더 보기',
   },
   collection: {
-    title: '나의 컬렉션',
+    title: '컬렉션',
     sightings: '첫 만남 기록',
     empty: {
       title: '컬렉션을 시작해 보세요',
-      message:
-        '다이빙 로그에 만난 생물을 추가하거나 도감에서 본 생물로 표시하세요.',
+      message: '만난 생물을 로그에 추가하거나 도감에서 표시해 보세요.',
     },
-    seeAll: '전체 보기',
+    seeAll: '모두 보기',
   },
   open: '도감 열기',
 };

@@ -7,7 +7,7 @@ export const explore: Translation<typeof english> = {
   showMap: '지도 보기',
   spotNoun_other: '포인트',
   showSpots_other: '포인트 {{count}}곳 보기',
-  onlyResults: '조건 적용: {{criteria}}',
+  onlyResults: '{{criteria}}만 보기',
   empty: {
     title: '조건에 맞는 포인트가 없습니다',
     message: '다른 검색어를 입력하거나 필터를 줄여 보세요.',
@@ -22,9 +22,9 @@ export const explore: Translation<typeof english> = {
   },
   location: {
     locate: '내 위치 보기',
-    deniedTitle: '위치 접근이 꺼져 있습니다',
+    deniedTitle: '위치 권한이 꺼져 있습니다',
     deniedMessage:
-      '가까운 포인트를 보려면 설정에서 위치 접근을 허용해 주세요. 위치 정보는 이 휴대폰 밖으로 전송되지 않습니다.',
+      '가까운 포인트를 보려면 설정에서 위치 권한을 허용해 주세요. 위치 정보는 이 휴대폰 밖으로 전송되지 않습니다.',
     unavailable:
       '위치를 찾지 못했습니다. 위치 서비스가 켜져 있는지 확인해 주세요.',
   },
@@ -66,10 +66,9 @@ export const explore: Translation<typeof english> = {
     waves: '파고 {{value}}',
   },
   notice: {
-    offline: '연결할 수 없습니다. 점수: {{asOf}}',
-    outdated: '최신 점수가 아닙니다: {{asOf}}',
-    offlineWithoutScores:
-      '연결할 수 없습니다. 다시 연결되면 점수가 표시됩니다.',
+    offline: '오프라인입니다. {{asOf}} 점수입니다.',
+    outdated: '최신 점수가 아닙니다({{asOf}}).',
+    offlineWithoutScores: '오프라인입니다. 다시 연결되면 점수가 표시됩니다.',
     unavailable: '지금은 바다 상태를 불러올 수 없습니다.',
   },
   months: {

@@ -2,29 +2,29 @@ import type { importExport as english } from '../en/import-export';
 import type { Translation } from '../translation';
 
 export const importExport: Translation<typeof english> = {
-  title: '가져오기 및 내보내기',
+  title: '가져오기·내보내기',
   unknownSpot: '알 수 없는 포인트',
   syncIncomplete:
     '이 휴대폰에 로그북을 모두 내려받으면 가져오기와 내보내기를 사용할 수 있습니다.',
   lastImport_other: '로그 {{count, number}}개를 가져왔습니다',
   import: {
-    title: '예전 로그북 가져오기',
+    title: '이전 로그북 가져오기',
     message:
-      '다른 앱, 다이브 컴퓨터 프로그램 또는 스프레드시트에서 로그를 내보낸 뒤 그 파일을 선택하세요. 저장하기 전에 미리 확인할 수 있습니다.',
+      '다른 앱, 다이브 컴퓨터 프로그램 또는 스프레드시트에서 로그를 내보낸 뒤 그 파일을 선택해 주세요. 저장하기 전에 미리 확인할 수 있습니다.',
     chooseFile: '파일 선택',
   },
   fileErrors: {
     tooLarge:
-      '파일이 {{maxSizeMb}}MB보다 큽니다. 로그를 여러 파일로 나누어 내보내세요.',
+      '파일이 {{maxSizeMb}}MB보다 큽니다. 로그를 여러 파일로 나누어 내보내 주세요.',
     notUtf8:
-      'UTF-8 텍스트 파일이 아닙니다. 스프레드시트에서는 ‘다른 이름으로 저장’에서 ‘CSV UTF-8’을 선택하고, 다이빙 앱에서는 UDDF로 내보내세요.',
+      'UTF-8 텍스트 파일이 아닙니다. 스프레드시트에서는 ‘다른 이름으로 저장’에서 ‘CSV UTF-8’을 선택하고, 다이빙 앱에서는 UDDF로 내보내 주세요.',
     unsupportedFormat:
-      '로그북 파일이 아닌 것 같습니다. UDDF, Subsurface 또는 CSV 파일을 선택하세요.',
+      '로그북 파일이 아닌 것 같습니다. UDDF, Subsurface 또는 CSV 파일을 선택해 주세요.',
     malformed:
-      '파일이 {{row}}행 부근에서 잘렸거나 손상되어 가져오지 않았습니다. 다시 내보내세요.',
-    noDives: '이 파일에는 로그가 없습니다. 다른 파일을 선택하세요.',
+      '파일이 {{row}}행 부근에서 잘렸거나 손상되어 가져오지 않았습니다. 다시 내보내 주세요.',
+    noDives: '이 파일에는 로그가 없습니다. 다른 파일을 선택해 주세요.',
     tooManyDives:
-      '로그북에는 로그를 {{maxCount, number}}개까지 담을 수 있으며 이 파일은 한도를 넘습니다. 더 적은 로그를 내보내세요.',
+      '이 파일을 가져오면 로그북 한도인 {{maxCount, number}}개를 넘습니다. 로그 수를 줄여 내보내 주세요.',
   },
   progress: {
     reading: '로그북을 읽는 중…',
@@ -37,8 +37,8 @@ export const importExport: Translation<typeof english> = {
     untitled: '{{number}}번째 열',
     ignored: '가져오지 않음',
     ignoredHeaders: '가져오지 않는 열: {{headers}}',
-    missing: '‘{{field}}’에 해당하는 열을 선택하세요.',
-    unanswered_other: '계속하려면 질문 {{count}}개에 답하세요.',
+    missing: '‘{{field}}’에 해당하는 열을 선택해 주세요.',
+    unanswered_other: '계속하려면 질문 {{count}}개에 답해 주세요.',
     continue: '로그 미리 보기',
   },
   questions: {
@@ -51,9 +51,9 @@ export const importExport: Translation<typeof english> = {
     clockDuration: '잠수 시간 ‘{{example}}’에서 첫 숫자의 단위는 무엇인가요?',
   },
   answers: {
-    DMY: '일/월/년',
-    MDY: '월/일/년',
-    YMD: '년/월/일',
+    DMY: '일/월/연',
+    MDY: '월/일/연',
+    YMD: '연/월/일',
     h: '시간',
     min: '분',
     s: '초',
@@ -62,10 +62,10 @@ export const importExport: Translation<typeof english> = {
     date: '날짜',
     time: '입수 시각',
     endTime: '출수 시각',
-    dateTime: '날짜 및 시간',
+    dateTime: '날짜와 시각',
     spotName: '포인트',
     location: '장소',
-    country: '국가 또는 지역',
+    country: '국가·지역',
     maxDepthM: '최대 수심',
     avgDepthM: '평균 수심',
     durationMin: '잠수 시간',
@@ -107,7 +107,7 @@ export const importExport: Translation<typeof english> = {
     },
     errors: {
       label: '문제',
-      hint: '이 내용도 가져오려면 파일을 고친 뒤 다시 선택하세요.',
+      hint: '이 내용도 가져오려면 파일을 고친 뒤 다시 선택해 주세요.',
       empty: '모든 항목을 읽었습니다.',
     },
     newSpots_other:
@@ -121,7 +121,7 @@ export const importExport: Translation<typeof english> = {
     tooSmall: '{{field}}: 값이 너무 작음',
     tooLarge: '{{field}}: 값이 너무 큼',
     tooLong: '{{field}}: 글자 수 초과',
-    futureDate: '미래의 날짜입니다',
+    futureDate: '미래 날짜입니다',
     exceedsMaxDepth: '평균 수심이 최대 수심보다 깊습니다',
     exceedsStartPressure: '종료 압력이 시작 압력보다 높습니다',
     extraCells: '머리글보다 칸이 많은 행입니다',
@@ -130,7 +130,7 @@ export const importExport: Translation<typeof english> = {
   outcomes: {
     skipped: '이 행은 건너뜁니다.',
     omitted: '이 값만 빼고 가져옵니다.',
-    shortened: '글을 줄여서 가져옵니다.',
+    shortened: '넘치는 글자는 잘라서 가져옵니다.',
   },
   undo: {
     action: '되돌리기',
@@ -140,8 +140,8 @@ export const importExport: Translation<typeof english> = {
     changed_other:
       '이 중 {{count, number}}개는 가져온 뒤 수정했거나 사진·동영상을 추가했습니다.',
     remove_other: '로그 {{count, number}}개 삭제',
-    removeUnchanged_other: '바뀌지 않은 {{count, number}}개만 삭제',
-    removeAll: '바뀐 로그까지 모두 삭제',
+    removeUnchanged_other: '수정 안 한 {{count, number}}개만 삭제',
+    removeAll: '수정한 로그도 모두 삭제',
     done_other: '로그 {{count, number}}개를 삭제했습니다',
   },
   export: {
@@ -154,7 +154,7 @@ export const importExport: Translation<typeof english> = {
       action: 'UDDF로 내보내기',
       hint: '다른 다이빙 앱용',
       sizeWarning:
-        '로그가 많아 UDDF 파일이 숨비로 다시 가져오기에 너무 클 수 있습니다. 백업은 CSV 파일로 보관하세요.',
+        '로그가 많아 UDDF 파일이 너무 커지면 숨비로 다시 가져오지 못할 수 있습니다. 백업은 CSV 파일로 보관해 주세요.',
     },
     csv: {
       action: 'CSV로 내보내기',

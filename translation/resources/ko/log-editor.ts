@@ -2,9 +2,9 @@ import type { logEditor as english } from '../en/log-editor';
 import type { Translation } from '../translation';
 
 export const logEditor: Translation<typeof english> = {
-  newTitle: '새 다이빙',
-  editTitle: '다이빙 수정',
-  save: '다이빙 저장',
+  newTitle: '새 로그',
+  editTitle: '로그 수정',
+  save: '로그 저장',
   date: '날짜',
   time: '입수 시각',
   pickerTitles: {
@@ -14,14 +14,14 @@ export const logEditor: Translation<typeof english> = {
   minuteUnit: '분',
   details: '상세 정보(선택)',
   equipment: '장비',
-  tankHint: 'ft³가 아닌 내용적입니다. 80 ft³인 AL80은 11.1 L입니다.',
+  tankHint: '내부 용적 기준입니다. AL80(80 ft³)은 11.1 L입니다.',
   wetsuit: '{{thicknessMm}}mm 웻슈트',
   drysuit: '드라이슈트',
   addSpecies: '생물 추가',
   removeSpecies: '{{name}} 삭제',
   placeholders: {
     buddy: '여러 명은 쉼표로 구분',
-    notes: '기억하고 싶은 것을 적어 보세요',
+    notes: '기억할 순간을 적어 보세요',
     gear: '컴퓨터, 카메라, 라이트…',
   },
   draftRestored: '작성 중이던 로그를 불러왔습니다.',
@@ -30,12 +30,12 @@ export const logEditor: Translation<typeof english> = {
   noMatches: '검색 결과가 없습니다',
   errors: {
     range: '{{min}}~{{max}} {{unit}}',
-    wholeMinutes: '45처럼 정수로 입력하세요.',
+    wholeMinutes: '45처럼 정수로 입력해 주세요.',
     futureDate: '현지 기준으로 아직 오지 않은 시각입니다.',
     exceedsMaxDepth: '최대 수심보다 깊을 수 없습니다.',
     exceedsStartPressure: '시작 압력보다 높을 수 없습니다.',
     logbookFull:
-      '로그북에는 최대 {{maxCount, number}}개까지 저장할 수 있습니다. 하나를 삭제한 뒤 저장하세요.',
+      '로그는 {{maxCount, number}}개까지 저장할 수 있습니다. 하나를 삭제한 뒤 저장해 주세요.',
   },
   spotPicker: {
     title: '포인트 선택',
@@ -45,7 +45,7 @@ export const logEditor: Translation<typeof english> = {
     catalog: '전 세계',
     add: '나의 포인트 추가',
     addNamed: '나의 포인트에 ‘{{name}}’ 추가',
-    noMatches: '나의 포인트로 추가하세요. 이름만 있으면 됩니다.',
+    noMatches: '나의 포인트에 추가해 보세요. 이름만 있으면 됩니다.',
   },
   speciesPicker: {
     title: '해양 생물',

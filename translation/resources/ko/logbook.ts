@@ -11,9 +11,9 @@ export const logbook: Translation<typeof english> = {
     buddy: '버디별',
   },
   logDive: '다이빙 기록하기',
-  logDiveHere: '여기서 다이빙 기록하기',
+  logDiveHere: '이곳 다이빙 기록하기',
   logFirstDive: '첫 다이빙 기록하기',
-  divesHere: '이곳에서의 내 다이빙',
+  divesHere: '이 포인트의 내 로그',
   diveNumber: '{{diveNumber}}번째 다이빙',
   year: '{{year}}년',
   mySpot: '나의 포인트',
@@ -30,7 +30,7 @@ export const logbook: Translation<typeof english> = {
   },
   syncStates: {
     pending: '동기화 대기 중',
-    rejected: '이 다이빙의 변경 사항을 동기화하지 못했습니다.',
+    rejected: '이 로그의 변경 사항을 동기화하지 못했습니다.',
   },
   draft: {
     message: '작성 중인 로그가 있습니다.',
@@ -38,27 +38,27 @@ export const logbook: Translation<typeof english> = {
   },
   guest: {
     title: '모든 다이빙을 기록하세요',
-    message: '이메일로 로그인하고 로그북을 시작하세요.',
-    offline: '신호가 없는 배 위에서도 기록하고 나중에 동기화합니다.',
-    memories: '사진, 동영상, 만난 생물을 함께 남깁니다.',
-    progress: '통계와 업적으로 성장을 확인합니다.',
+    message: '이메일로 로그인하고 로그북을 시작해 보세요.',
+    offline: '신호가 없는 배 위에서도 기록하세요. 나중에 동기화됩니다.',
+    memories: '사진, 동영상, 만난 생물을 함께 남기세요.',
+    progress: '통계와 업적으로 성장을 확인하세요.',
   },
   empty: {
-    title: '아직 기록이 없습니다',
+    title: '아직 로그가 없습니다',
     message:
       '포인트, 수심, 잠수 시간만 있으면 됩니다. 신호가 없어도 기록할 수 있습니다.',
     import: '로그북 가져오기',
   },
   noResults: {
     title: '검색 결과가 없습니다',
-    message: '포인트, 버디, 생물, 다이빙 번호나 메모 속 단어로 검색해 보세요.',
+    message: '포인트, 버디, 생물, 로그 번호나 메모 속 단어로 검색해 보세요.',
   },
   emptyGroup: {
-    title: '남은 다이빙이 없습니다',
-    message: '뒤로 돌아가 다른 기록을 확인하세요.',
+    title: '남은 로그가 없습니다',
+    message: '뒤로 돌아가 다른 로그를 확인해 보세요.',
   },
   notFound: {
-    title: '로그북에 없는 다이빙입니다',
+    title: '로그를 찾을 수 없습니다',
     message: '이 휴대폰이나 다른 휴대폰에서 삭제되었을 수 있습니다.',
   },
   fields: {
@@ -78,7 +78,7 @@ export const logbook: Translation<typeof english> = {
     gear: '기타 장비',
     buddy: '버디',
     notes: '메모',
-    speciesIds: '이 다이빙에서 만난 생물',
+    speciesIds: '만난 생물',
   },
   detail: {
     average: '평균',
@@ -90,17 +90,17 @@ export const logbook: Translation<typeof english> = {
     pressure: '압력',
     firstSighting: '첫 만남',
     sighting: '{{sightingNumber}}번째 만남',
-    savedOffline: '이 휴대폰에 저장되었습니다. 다시 연결되면 동기화됩니다.',
+    savedOffline: '이 휴대폰에 저장했습니다. 다시 연결되면 동기화됩니다.',
     review: '확인',
     previousDive: '이전 다이빙',
     nextDive: '다음 다이빙',
     position: '{{lastDiveNumber}}회 중 {{diveNumber}}번째',
   },
   deletion: {
-    label: '다이빙 삭제',
-    title: '{{diveNumber}}번째 다이빙을 삭제할까요?',
+    label: '로그 삭제',
+    title: '{{diveNumber}}번째 로그를 삭제할까요?',
     message:
-      '사진과 동영상도 함께 삭제되고 이후 다이빙의 번호가 바뀝니다. 되돌릴 수 없습니다.',
-    done: '다이빙을 삭제했습니다',
+      '사진과 동영상도 함께 삭제되고 이후 로그의 번호가 바뀝니다. 되돌릴 수 없습니다.',
+    done: '로그를 삭제했습니다',
   },
 };

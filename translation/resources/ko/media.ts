@@ -34,10 +34,10 @@ export const media: Translation<typeof english> = {
   notices: {
     pending: '이 휴대폰에 저장했습니다. 연결되는 대로 업로드합니다.',
     waitingForWifi: '이 휴대폰에 저장했습니다. Wi-Fi에 연결되면 업로드합니다.',
-    onOtherPhone: '업로드를 마치려면 다른 휴대폰에서 Sumbi를 열어 주세요.',
+    onOtherPhone: '업로드를 마치려면 다른 휴대폰에서 숨비를 열어 주세요.',
     failed: '업로드를 마치지 못했습니다. 파일은 이 휴대폰에 남아 있습니다.',
     rejected:
-      '읽을 수 없는 파일이 있습니다. 다시 시도하거나 로그를 수정해 삭제해 주세요.',
+      '읽을 수 없는 파일이 있습니다. 다시 시도하거나 로그 수정 화면에서 파일을 삭제해 주세요.',
     overQuota:
       '계정 저장 공간({{quotaGb}}GB)이 가득 차서 파일이 이 휴대폰에만 있습니다. 사진이나 동영상을 일부 삭제한 뒤 다시 시도해 주세요.',
   },

@@ -15,9 +15,9 @@ export const recommendations: Translation<typeof english> = {
   bestOnDate: '{{date}} 추천',
   noneNearby:
     '{{radius}} 이내에 추천할 포인트가 없어 전 세계 순위를 보여 드립니다.',
-  locating: '현재 위치를 찾는 중입니다…',
+  locating: '현재 위치를 찾는 중…',
   emptyDay: {
-    title: '순위를 매길 예보가 없습니다',
+    title: '추천에 쓸 예보가 없습니다',
     message: '시즌별 추천은 예보 없이도 볼 수 있습니다.',
     action: '시즌 추천 보기',
   },

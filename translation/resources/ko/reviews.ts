@@ -13,17 +13,17 @@ export const reviews: Translation<typeof english> = {
   stars_other: '별 {{count}}개',
   rating_other: '평점 {{average}}, 리뷰 {{count, number}}개',
   empty: '아직 리뷰가 없습니다. 다녀오셨다면 첫 리뷰를 남겨 주세요.',
-  pending: '이 휴대폰에 저장되었습니다. 동기화되면 공개됩니다.',
+  pending: '이 휴대폰에 저장했습니다. 동기화되면 공개됩니다.',
   formerDiver: '탈퇴한 다이버',
   unnamedDiver: '다이버',
   loadFailure: {
     offline: {
-      missing: '연결이 없어 리뷰를 불러올 수 없습니다.',
-      outdated: '연결이 없어 최신 리뷰가 빠져 있을 수 있습니다.',
+      missing: '오프라인입니다. 리뷰를 보려면 인터넷에 연결해 주세요.',
+      outdated: '오프라인입니다. 최신 리뷰가 빠져 있을 수 있습니다.',
     },
     unavailable: {
       missing: '지금은 리뷰를 불러올 수 없습니다.',
-      outdated: '지금은 리뷰를 새로 고칠 수 없습니다.',
+      outdated: '지금은 리뷰를 업데이트할 수 없습니다.',
     },
   },
   editor: {
@@ -33,11 +33,11 @@ export const reviews: Translation<typeof english> = {
       none: '별을 눌러 주세요',
       poor: '아쉬움',
       fair: '그저 그럼',
-      good: '괜찮음',
+      good: '좋음',
       great: '아주 좋음',
       outstanding: '최고',
     },
-    text: '어떠셨나요? (선택)',
+    text: '다녀온 소감(선택)',
     placeholder: '만난 생물, 시야, 조류, 입수 팁 등',
     length: '{{length, number}} / {{maxLength, number}}',
     publicNote: '리뷰는 ‘{{name}}’ 이름으로 모두에게 공개됩니다.',
@@ -68,7 +68,7 @@ export const reviews: Translation<typeof english> = {
   blocked: {
     title: '차단한 다이버',
     done: '{{name}}님을 차단했습니다.',
-    undo: '실행 취소',
+    undo: '되돌리기',
     hiddenCount_other: '차단한 다이버의 리뷰 {{count}}개를 숨겼습니다.',
     manage: '관리',
     explanation:

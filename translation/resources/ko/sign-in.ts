@@ -2,7 +2,7 @@ import type { signIn as english } from '../en/sign-in';
 import type { Translation } from '../translation';
 
 export const signIn: Translation<typeof english> = {
-  tagline: '다이빙 기록과 즐겨찾기, 만난 생물을 어느 휴대폰에서나 이어 보세요.',
+  tagline: '다이빙 로그와 즐겨찾기, 만난 생물을 어느 휴대폰에서나 확인하세요.',
   sessionExpired:
     '동기화를 계속하려면 다시 로그인해 주세요. 저장한 내용은 이 휴대폰에 그대로 있습니다.',
   privacyLink: '개인정보 안내',

@@ -8,7 +8,7 @@ export const spotDetail: Translation<typeof english> = {
   approximate: '대략적인 위치입니다',
   copyCoordinates: '좌표 복사',
   coordinatesCopied: '좌표를 복사했습니다',
-  guideNote: '수심과 난이도는 참고용입니다. 현지 다이빙 업체에 확인하세요.',
+  guideNote: '수심과 난이도는 참고용입니다. 현지 다이빙 숍에 확인해 주세요.',
   bestMonths: '추천 시기',
   closedMonths: '입수 금지 기간: {{months}}',
   closedNow: '지금은 입수 금지 기간({{months}})입니다.',

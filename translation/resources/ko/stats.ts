@@ -5,7 +5,7 @@ export const stats: Translation<typeof english> = {
   title: '통계',
   seeAll: '전체 통계',
   allYears: '전체 기간',
-  allActivities: '모든 활동',
+  allActivities: '전체 활동',
   totals: {
     dives: '총 다이빙',
     bottomTime: '총 잠수 시간',
@@ -33,18 +33,18 @@ export const stats: Translation<typeof english> = {
   byYear: '연도별 다이빙',
   byDepth: '최대 수심별 다이빙',
   records: {
-    title: '나의 기록',
-    deepest: '가장 깊은 다이빙',
-    longest: '가장 긴 다이빙',
-    coldest: '가장 차가운 다이빙',
+    title: '개인 기록',
+    deepest: '최대 수심',
+    longest: '최장 잠수 시간',
+    coldest: '최저 수온',
   },
   averages: {
     depth: '평균 최대 수심',
     duration: '평균 잠수 시간',
   },
   empty: {
-    title: '아직 다이빙 기록이 없습니다',
-    message: '첫 다이빙을 기록하면 차트와 기록이 나타납니다.',
+    title: '아직 로그가 없습니다',
+    message: '첫 로그를 남기면 차트와 개인 기록이 표시됩니다.',
     action: '다이빙 기록',
   },
 };

@@ -20,7 +20,7 @@ export const sync: Translation<typeof english> = {
         '변경 사항을 주고받고 있습니다. 그동안에도 앱을 계속 사용할 수 있습니다.',
     },
     offline: {
-      title: '연결 없음',
+      title: '오프라인',
       message: '저장한 내용은 이 휴대폰에 보관되며 다시 연결되면 동기화됩니다.',
     },
     failed: {
@@ -37,15 +37,15 @@ export const sync: Translation<typeof english> = {
   notice: {
     details: '자세히',
     expired: '다시 로그인할 때까지 동기화가 중지됩니다',
-    pendingCount_other: '변경 {{count, number}}건이 동기화 대기 중입니다',
+    pendingCount_other: '변경 사항 {{count, number}}건 동기화 대기 중',
   },
   needsAttention: '확인 필요',
-  errorCount_other: '변경 {{count, number}}건을 확인해 주세요',
+  errorCount_other: '변경 사항 {{count, number}}건 확인 필요',
   errorsKept:
     '계정에 저장하지 못한 내용은 처리할 때까지 이 휴대폰에 보관됩니다.',
   pending: {
     title: '동기화 대기 중',
-    removedRecord: '{{name}} (삭제)',
+    removedRecord: '{{name}}(삭제됨)',
     deletion: '이 휴대폰에서 삭제한 항목',
     remaining: '외 {{remainingCount, number}}건',
     uploadCount_other: '업로드할 사진·동영상 {{count}}개',
@@ -65,10 +65,10 @@ export const sync: Translation<typeof english> = {
       '다이빙 일시가 미래로 되어 있습니다. 일시와 휴대폰 시계를 확인해 주세요.',
     invalid: '저장할 수 없는 내용이 있습니다.',
     deleted: '수정한 내용이 동기화되기 전에 다른 휴대폰에서 삭제되었습니다.',
-    logDeleted: '첨부된 다이빙 로그가 삭제되었습니다.',
+    logDeleted: '이 파일을 첨부한 로그가 삭제되었습니다.',
     notInCatalog: '숨비에서 더 이상 제공하지 않는 항목입니다.',
     accountLimit:
-      '계정의 한도인 {{maxRecordCount, number}}개에 도달했습니다. 일부를 삭제한 뒤 다시 시도해 주세요.',
+      '계정 한도인 {{maxRecordCount, number}}개에 도달했습니다. 일부를 삭제한 뒤 다시 시도해 주세요.',
     mediaLimit:
       '이 로그에는 이미 사진·동영상이 {{maxMediaCount}}개 있습니다. 하나를 삭제한 뒤 다시 시도해 주세요.',
   },
@@ -80,9 +80,9 @@ export const sync: Translation<typeof english> = {
   resubmitted: '저장했습니다. 다음 동기화 때 전송됩니다.',
   discard: {
     open: '버리기',
-    title: '이 변경을 버릴까요?',
+    title: '변경 사항을 버릴까요?',
     edit: '수정한 내용은 사라지고 계정에 저장된 내용은 유지됩니다.',
     onlyCopy: '이 휴대폰에만 있는 내용이라 되돌릴 수 없습니다.',
-    confirm: '변경 버리기',
+    confirm: '버리기',
   },
 };

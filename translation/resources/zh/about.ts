@@ -7,12 +7,12 @@ export const about: Translation<typeof english> = {
   version: '版本 {{version}}',
   catalogTitle: '关于潜点资料',
   catalogNote:
-    '介绍、深度、难度和插图由 AI 模型撰写与绘制，未经实地测量。位置和物种在下列公开资料有记录时已作核对。下水前请务必向当地潜店确认。',
+    '介绍、深度、难度和插图由 AI 模型撰写与绘制，未经实地测量。位置和生物在下列公开资料有记录时已作核对。下水前请务必向当地潜店确认。',
   creditsTitle: '数据来源',
   creditRoles: {
     positions: '潜点位置',
-    positionsAndRanges: '潜点位置与物种分布',
-    species: '物种名称与分布',
+    positionsAndRanges: '潜点位置与生物分布',
+    species: '生物名称与分布',
     weather: '天气与海况预报',
     tides: '验潮站',
     countries: '国家或地区名称与边界',
@@ -21,11 +21,11 @@ export const about: Translation<typeof english> = {
     title: '隐私说明',
     guests: {
       title: '未登录时',
-      text: '在你申请登录验证码之前，Sumbi 不会在服务器上保存你的任何信息。无论是否登录，都没有广告、使用分析或跟踪。',
+      text: '在你获取登录验证码之前，Sumbi 不会在服务器上保存你的任何信息。无论是否登录，都没有广告、使用分析或跟踪。',
     },
     location: {
       title: '你的位置',
-      text: '距离和推荐都在手机上计算。只有当你把位置保存为我的潜点，或添加带位置信息的照片、视频时，位置才会发送到服务器。',
+      text: '距离和推荐都在手机上计算。只有当你把位置保存到“我的潜点”，或添加带位置信息的照片、视频时，位置才会发送到服务器。',
     },
     account: {
       title: '登录后',
@@ -45,7 +45,7 @@ export const about: Translation<typeof english> = {
     },
     services: {
       title: '第三方服务',
-      text: '地图由 Apple 或 Google 提供，他们会知道你查看的区域。登录验证码由邮件服务商投递，服务器数据可能存放在托管服务商处。获取我的潜点的预报时，服务器只向天气数据提供方发送精度约 5 公里的位置。\n\n错误报告会连同机型、系统版本等技术信息发送给 Sentry。崩溃报告还带有本次安装的随机 ID。报告不与你的账号关联，也不包含你输入或保存的内容。',
+      text: '地图由 Apple 或 Google 提供，提供方可获知你查看的区域。登录验证码由邮件服务商投递，服务器数据可能存放在托管服务商处。为“我的潜点”获取预报时，服务器只向天气数据提供方发送精度约 5 公里的位置。\n\n错误报告会连同机型、系统版本等技术信息发送给 Sentry。崩溃报告还带有本次安装的随机 ID。报告不与你的账号关联，也不包含你输入或保存的内容。',
     },
     deletion: {
       title: '导出与删除',

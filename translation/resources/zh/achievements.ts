@@ -20,7 +20,7 @@ export const achievements: Translation<typeof english> = {
     countries: '国家和地区',
     species: '海洋生物',
     maxDepth: '深度',
-    bottomTimeMin: '水下时长',
+    bottomTimeMin: '潜水时长',
     reviews: '点评',
     mySpots: '我的潜点',
   },

@@ -26,13 +26,13 @@ export const common: Translation<typeof english> = {
   hoursAndMinutes: '{{hours}}小时{{minutes}}分钟',
   regionAndCountry: '{{country}} · {{region}}',
   errors: {
-    networkError: '无法连接。请检查网络后重试。',
+    networkError: '无法连接，请检查网络后重试。',
     rateLimited: '尝试次数过多，请稍后再试。',
     server: '暂时无法处理，请稍后再试。',
-    unexpected: '操作未成功。请检查手机存储空间后重试。',
+    unexpected: '操作失败，请检查手机存储空间后重试。',
   },
   discardChanges: {
-    title: '要放弃更改吗？',
+    title: '放弃更改？',
     message: '你输入的内容尚未保存。',
     confirm: '放弃',
     cancel: '继续编辑',
@@ -43,7 +43,7 @@ export const common: Translation<typeof english> = {
     restart: '重新启动 Sumbi',
   },
   fieldErrors: {
-    required: '此项为必填。',
+    required: '此项必填。',
     invalid: '请检查输入的内容。',
     invalidCharacter: '含有无法保存的字符，请手动重新输入。',
     notANumber: '请输入数字，例如 18.5。',

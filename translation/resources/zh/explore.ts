@@ -14,7 +14,7 @@ export const explore: Translation<typeof english> = {
     clear: '清除搜索和筛选',
   },
   map: {
-    cluster: '{{spotCount}} 个潜点的集合',
+    cluster: '此处有 {{spotCount}} 个潜点',
     closeSpots: '此处的潜点',
     userPosition: '我的位置',
     listSpots_other: '列出 {{count}} 个潜点',
@@ -24,7 +24,7 @@ export const explore: Translation<typeof english> = {
     locate: '显示我的位置',
     deniedTitle: '定位权限未开启',
     deniedMessage:
-      '请在设置中允许定位，以查看附近的潜点。你的位置不会离开这部手机。',
+      '请在设置中允许定位，以查看附近的潜点。位置信息只在这部手机上使用，不会上传。',
     unavailable: '无法获取位置，请确认定位服务已开启。',
   },
   sort: {
@@ -33,15 +33,15 @@ export const explore: Translation<typeof english> = {
     relevance: '最相关',
     distance: '距离最近',
     name: '名称',
-    score: '评分最高',
-    rating: '评价最高',
+    score: '海况最佳',
+    rating: '星级最高',
   },
   filters: {
     title: '筛选',
     remove: '移除筛选：{{filter}}',
     reset: '重置',
     difficulty: '难度',
-    activity: '活动类型',
+    activity: '活动',
     entry: '入水方式',
     siteType: '潜点类型',
     season: '季节',
@@ -65,9 +65,9 @@ export const explore: Translation<typeof english> = {
     waves: '浪高 {{value}}',
   },
   notice: {
-    offline: '无法连接。评分：{{asOf}}',
-    outdated: '评分不是最新的：{{asOf}}',
-    offlineWithoutScores: '无法连接。恢复网络后将显示评分。',
+    offline: '没有网络，评分{{asOf}}。',
+    outdated: '评分已过期（{{asOf}}）。',
+    offlineWithoutScores: '没有网络，联网后会显示评分。',
     unavailable: '暂时无法获取海况。',
   },
   months: {

@@ -45,8 +45,8 @@ export const importExport: Translation<typeof english> = {
     temperature: '水温“{{example}}”的单位是什么？',
     weight: '配重“{{example}}”的单位是什么？',
     pressure: '气压“{{example}}”的单位是什么？',
-    duration: '潜水时间“{{example}}”的单位是什么？',
-    clockDuration: '潜水时间“{{example}}”中第一个数字的单位是什么？',
+    duration: '潜水时长“{{example}}”的单位是什么？',
+    clockDuration: '潜水时长“{{example}}”中第一个数字的单位是什么？',
   },
   answers: {
     DMY: '日/月/年',
@@ -66,7 +66,7 @@ export const importExport: Translation<typeof english> = {
     country: '国家或地区',
     maxDepthM: '最大深度',
     avgDepthM: '平均深度',
-    durationMin: '潜水时间',
+    durationMin: '潜水时长',
     waterTempC: '水温',
     visibilityM: '能见度',
     activity: '活动',
@@ -89,7 +89,7 @@ export const importExport: Translation<typeof english> = {
     updatedAt: '修改时间',
   },
   preview: {
-    title: '可以导入了',
+    title: '确认导入',
     nothingNew: '没有可导入的新日志',
     row: '行',
     mySpot: '我的潜点',
@@ -114,7 +114,7 @@ export const importExport: Translation<typeof english> = {
   },
   reasons: {
     invalid: '{{field}}：无法读取',
-    invalidTank: '气瓶：请填写升数（12 L）或型号（AL80），而不是立方英尺',
+    invalidTank: '气瓶：请填写升数（12 L）或型号（AL80），勿填立方英尺',
     required: '{{field}}：缺失',
     tooSmall: '{{field}}：数值过小',
     tooLarge: '{{field}}：数值过大',

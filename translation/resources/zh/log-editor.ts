@@ -2,9 +2,9 @@ import type { logEditor as english } from '../en/log-editor';
 import type { Translation } from '../translation';
 
 export const logEditor: Translation<typeof english> = {
-  newTitle: '新潜水记录',
-  editTitle: '编辑潜水记录',
-  save: '保存记录',
+  newTitle: '新建日志',
+  editTitle: '编辑日志',
+  save: '保存日志',
   date: '日期',
   time: '入水时间',
   pickerTitles: {
@@ -21,7 +21,7 @@ export const logEditor: Translation<typeof english> = {
   removeSpecies: '移除{{name}}',
   placeholders: {
     buddy: '多人用逗号分隔',
-    notes: '有什么想记住的？',
+    notes: '有什么想记下的？',
     gear: '电脑表、相机、手电…',
   },
   draftRestored: '已恢复未完成的日志。',
@@ -31,11 +31,10 @@ export const logEditor: Translation<typeof english> = {
   errors: {
     range: '{{min}} 至 {{max}} {{unit}}',
     wholeMinutes: '请输入整数分钟，如 45。',
-    futureDate: '按当地时间，这个时刻还未到来。',
+    futureDate: '不能晚于潜点当地的当前时间。',
     exceedsMaxDepth: '不能超过最大深度。',
     exceedsStartPressure: '不能高于起始气压。',
-    logbookFull:
-      '日志最多可保存 {{maxCount, number}} 条记录。请先删除一条再保存。',
+    logbookFull: '最多可保存 {{maxCount, number}} 条日志，请先删除一条再保存。',
   },
   spotPicker: {
     title: '选择潜点',
@@ -45,7 +44,7 @@ export const logEditor: Translation<typeof english> = {
     catalog: '全球潜点',
     add: '添加我的潜点',
     addNamed: '将“{{name}}”添加到我的潜点',
-    noMatches: '把它添加到我的潜点吧，只需一个名称。',
+    noMatches: '填个名称，即可添加到“我的潜点”。',
   },
   speciesPicker: {
     title: '海洋生物',
@@ -53,6 +52,6 @@ export const logEditor: Translation<typeof english> = {
     local: '此潜点的生物',
     others: '图鉴中的生物',
     done: '完成（{{selectedCount}}）',
-    noMatches: '试试其他名称，或把它写在备注里。',
+    noMatches: '试试其他名称，或写在备注里。',
   },
 };

@@ -5,7 +5,7 @@ export const media: Translation<typeof english> = {
   title: '照片和视频',
   add: '添加',
   addTitle: '添加照片或视频',
-  limits: '{{itemCount}}/{{maxCount}} 个 · 视频最长 {{maxDurationS}} 秒',
+  limits: '{{itemCount}}/{{maxCount}} 项 · 视频最长 {{maxDurationS}} 秒',
   sources: {
     library: '从相册选择',
     photoCamera: '拍照',
@@ -20,7 +20,7 @@ export const media: Translation<typeof english> = {
     video: '移除视频 {{position}}',
   },
   nameAndStatus: '{{name}}，{{status}}',
-  itemCount_other: '{{count}} 个照片或视频',
+  itemCount_other: '{{count}} 项照片或视频',
   statuses: {
     pending: '等待上传',
     waitingForWifi: '等待连接 Wi-Fi',
@@ -49,8 +49,8 @@ export const media: Translation<typeof english> = {
     photoTooLarge: '超过 {{maxPhotoSizeMb}} MB 的照片未添加。',
     videoTooLarge:
       '超过 {{maxVideoSizeMb}} MB 的视频未添加，请先在相册中剪辑。',
-    tooMany: '每条日志最多 {{maxCount}} 个照片和视频，其余未添加。',
-    overLimit: '每条日志最多 {{maxCount}} 个照片和视频，请移除一些后再保存。',
+    tooMany: '每条日志的照片和视频最多 {{maxCount}} 项，其余未添加。',
+    overLimit: '每条日志的照片和视频最多 {{maxCount}} 项，请移除一些后再保存。',
   },
   viewer: {
     position: '{{position}} / {{itemCount}}',

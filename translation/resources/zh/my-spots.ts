@@ -5,7 +5,7 @@ export const mySpots: Translation<typeof english> = {
   title: '我的潜点',
   add: '添加潜点',
   pinLabel: '{{name}}，我的潜点',
-  diveCount_other: '{{count, number}} 次潜水',
+  diveCount_other: '{{count, number}} 潜',
   depth: '最深 {{depth}}',
   noPosition: '尚未设置位置',
   noMatch: {
@@ -16,18 +16,19 @@ export const mySpots: Translation<typeof english> = {
     search: '搜索名称、国家或备注',
     emptyTitle: '记下你自己的潜点',
     emptyMessage:
-      '添加未收录的岸礁或沉船，即可查看预报并记录潜水。仅你自己可见。',
-    offline: '没有网络。联网后将更新评分。',
+      '添加未收录的岸礁、采石场或沉船，即可查看预报并记录潜水。仅你自己可见。',
+    offline: '没有网络，联网后会更新评分。',
     unavailable: '部分评分暂时无法获取。',
   },
   detail: {
     private: '此潜点仅自己可见',
-    forecastScope: '浪高和水温取自附近海域，不适用于湖泊或天坑。',
+    forecastScope: '浪高和水温取自最近的海域，不适用于湖泊或天坑。',
     addPositionMessage: '添加位置后即可查看海况和 7 天预报。',
     addPosition: '添加位置',
     delete: '删除潜点',
-    deleteTitle: '删除这个潜点？',
-    deleteMessage: '它将从你的所有手机上删除。在此记录的潜水仍保留在日志中。',
+    deleteTitle: '删除此潜点？',
+    deleteMessage:
+      '此潜点将从你的所有手机上删除。在这里记录的潜水日志仍会保留。',
   },
   missing: {
     title: '此潜点已被删除',
@@ -42,7 +43,7 @@ export const mySpots: Translation<typeof english> = {
     maxDepth: '最大深度',
     activities: '活动',
     notes: '备注',
-    notesPlaceholder: '入水点、停车、水流……',
+    notesPlaceholder: '入水点、停车、水流…',
   },
   position: {
     label: '坐标',
@@ -50,7 +51,7 @@ export const mySpots: Translation<typeof english> = {
     readAs: '识别为 {{coordinates}}',
     chooseOnMap: '在地图上选择',
     useLocation: '使用当前位置',
-    deniedMessage: '请在设置中允许，以便把当前位置标记为潜点。',
+    deniedMessage: '请在设置中允许定位，以便把当前位置标记为潜点。',
     mapHint: '移动地图，让图钉对准你的潜点。',
     confirm: '使用此位置',
     errors: {

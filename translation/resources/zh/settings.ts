@@ -17,21 +17,21 @@ export const settings: Translation<typeof english> = {
   priorDives: {
     title: '此前的潜水次数',
     explanation:
-      '接着以前的潜水日志继续编号。只影响潜水编号，不计入统计和成就。',
+      '接着以前的潜水日志继续编号。只影响日志编号，不计入统计和成就。',
     label: '潜水次数',
-    hint: '第一条日志的编号将是 #{{number}}。',
+    hint: '第一条日志将记为第 {{number}} 潜。',
     invalid: '请输入 0 到 {{max}} 之间的整数。',
   },
   signOut: {
     title: '退出登录',
     synced: {
-      title: '要在这部手机上退出登录吗？',
+      title: '在这部手机上退出登录？',
       message:
         '潜水日志会保留在你的账号中，并从这部手机上移除。再次登录需要联网。',
       confirm: '退出登录',
     },
     unsynced: {
-      title: '尚未同步，仍要退出吗？',
+      title: '尚未同步，仍要退出？',
       message_other:
         '有 {{count, number}} 项更改只保存在这部手机上，退出后将被删除。',
       confirm: '删除并退出',

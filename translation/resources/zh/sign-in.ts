@@ -2,7 +2,7 @@ import type { signIn as english } from '../en/sign-in';
 import type { Translation } from '../translation';
 
 export const signIn: Translation<typeof english> = {
-  tagline: '潜水记录、收藏和图鉴，换手机也都在。',
+  tagline: '潜水日志、收藏和图鉴，换手机也都在。',
   sessionExpired: '请重新登录以继续同步。你保存的内容仍在这部手机上。',
   privacyLink: 'Sumbi 如何处理你的数据',
   email: {
@@ -27,6 +27,6 @@ export const signIn: Translation<typeof english> = {
   displayName: {
     title: '怎么称呼你？',
     label: '昵称',
-    hint: '其他潜水员会在你的点评中看到它。',
+    hint: '昵称会显示在你的点评中，其他潜水员可见。',
   },
 };

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const spotDetail: Translation<typeof english> = {
   about: '潜点介绍',
-  activities: '活动类型',
+  activities: '活动',
   siteTypes: '潜点类型',
   approximate: '大致位置',
   copyCoordinates: '复制坐标',
@@ -16,8 +16,8 @@ export const spotDetail: Translation<typeof english> = {
   location: '位置',
   nearbySpots: '附近潜点',
   missing: {
-    title: '此潜点已下架',
-    message: '你在这里的潜水记录仍保留在日志中。',
+    title: '潜点不再收录',
+    message: '你在这里记录的潜水日志仍会保留。',
     action: '探索其他潜点',
   },
 };

@@ -8,7 +8,7 @@ export const stats: Translation<typeof english> = {
   allActivities: '全部活动',
   totals: {
     dives: '潜水次数',
-    bottomTime: '水下总时长',
+    bottomTime: '总潜水时长',
     deepest: '最大深度',
     countries: '到访国家/地区',
     species: '已收集生物',
@@ -42,7 +42,7 @@ export const stats: Translation<typeof english> = {
     duration: '平均时长',
   },
   empty: {
-    title: '还没有潜水记录',
+    title: '还没有潜水日志',
     message: '记录第一次潜水后，这里会显示图表和纪录。',
     action: '记录潜水',
   },

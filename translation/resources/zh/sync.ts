@@ -14,7 +14,7 @@ export const sync: Translation<typeof english> = {
     },
     syncing: {
       title: '正在同步…',
-      message: '正在收发你的更改，期间可以继续使用应用。',
+      message: '正在同步你的更改，期间可以继续使用应用。',
     },
     offline: {
       title: '没有网络',
@@ -31,7 +31,7 @@ export const sync: Translation<typeof english> = {
   },
   notice: {
     details: '详情',
-    expired: '重新登录前同步已暂停',
+    expired: '重新登录后恢复同步',
     pendingCount_other: '{{count, number}} 项更改等待同步',
   },
   needsAttention: '需要处理',
@@ -42,7 +42,7 @@ export const sync: Translation<typeof english> = {
     removedRecord: '{{name}}（已移除）',
     deletion: '在这部手机上删除的内容',
     remaining: '另有 {{remainingCount, number}} 项',
-    uploadCount_other: '{{count}} 个照片或视频待上传',
+    uploadCount_other: '{{count}} 项照片或视频待上传',
   },
   recordTypes: {
     profile_other: '个人资料和设置',
@@ -55,15 +55,15 @@ export const sync: Translation<typeof english> = {
     mediaItem_other: '照片和视频',
   },
   causes: {
-    futureDate: '潜水时间晚于当前时间。请检查日期、时间和手机时钟。',
+    futureDate: '入水时间晚于当前时间。请检查日期、时间和手机时钟。',
     invalid: '部分内容无法保存。',
-    deleted: '你的修改同步之前，它已在其他手机上被删除。',
+    deleted: '你的更改尚未同步，此内容就已在其他手机上删除。',
     logDeleted: '所属的潜水日志已被删除。',
     notInCatalog: 'Sumbi 已不再收录对应的内容。',
     accountLimit:
       '账号已达到 {{maxRecordCount, number}} 条的上限。请删除一些后重试。',
     mediaLimit:
-      '这条日志已有 {{maxMediaCount}} 个照片和视频。请移除一个后重试。',
+      '这条日志的照片和视频已有 {{maxMediaCount}} 项，请移除一项后重试。',
   },
   actions: {
     correct: '修改',
@@ -73,9 +73,9 @@ export const sync: Translation<typeof english> = {
   resubmitted: '已保存，将在下次同步时发送。',
   discard: {
     open: '放弃',
-    title: '要放弃这项更改吗？',
-    edit: '你的修改将丢失，账号中的版本保持不变。',
-    onlyCopy: '这是唯一的副本，放弃后无法恢复。',
+    title: '放弃这项更改？',
+    edit: '你的更改将丢失，账号中的版本保持不变。',
+    onlyCopy: '此内容仅有这一份，放弃后无法恢复。',
     confirm: '放弃更改',
   },
 };
