@@ -43,6 +43,8 @@ export function createApp(dependencies: AppDependencies): Express {
   };
   const app = express();
   app.set('trust proxy', dependencies.trustedProxyCount);
+  // The routes that support conditional requests set their own ETag.
+  app.set('etag', false);
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());

@@ -65,15 +65,21 @@ export async function authenticateRequest(
   request: Request,
 ): Promise<string> {
   const now = clock.now();
-  const { rows } = await pool.query<{ accountId: string | null }>(
-    `WITH renewal AS (
+  const { rows } = await pool.query<{ accountId: string | null }>({
+    name: 'authenticateRequest',
+    text: `WITH renewal AS (
       UPDATE sessions SET expires_at = $3
       WHERE token_hash = $1 AND expires_at > $2 AND account_id IS NOT NULL
         AND expires_at + $4 * interval '1 millisecond' < $3
     )
     SELECT account_id AS "accountId" FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
-    [getTokenHash(request), now, getExpiryTime(now), MIN_RENEWAL_INTERVAL_MS],
-  );
+    values: [
+      getTokenHash(request),
+      now,
+      getExpiryTime(now),
+      MIN_RENEWAL_INTERVAL_MS,
+    ],
+  });
   const [session] = rows;
   if (!session) {
     throw new ApiError('unauthorized', 'The token is unknown or expired.');

@@ -123,8 +123,9 @@ async function upsertRows(
   type: RecordType,
   rows: { id: string; content?: UserRecord }[],
 ): Promise<void> {
-  await database.query(
-    `WITH account AS (
+  await database.query({
+    name: 'upsertRows',
+    text: `WITH account AS (
       UPDATE accounts SET revision = revision + $4 WHERE id = $1
       RETURNING revision - $4 AS previous_revision
     )
@@ -133,8 +134,8 @@ async function upsertRows(
     FROM account, jsonb_array_elements($3) WITH ORDINALITY AS entries (entry, position)
     ON CONFLICT (owner_id, type, id) DO UPDATE
     SET revision = excluded.revision, content = excluded.content`,
-    [ownerId, type, JSON.stringify(rows), rows.length],
-  );
+    values: [ownerId, type, JSON.stringify(rows), rows.length],
+  });
 }
 
 /** Stores `records` as they are. Their ids must be distinct. */
@@ -171,8 +172,9 @@ export async function getChangePage(
     epoch: string;
     lastRevision: number;
     items: (RecordChange & { revision: number })[];
-  }>(
-    `WITH change AS (
+  }>({
+    name: 'getChangePage',
+    text: `WITH change AS (
       SELECT type, id, revision, content AS record FROM records
       WHERE owner_id = $1 AND revision > $2 ORDER BY revision LIMIT $3
     ), item AS MATERIALIZED (
@@ -184,8 +186,8 @@ export async function getChangePage(
     SELECT sync_epoch AS epoch, revision AS "lastRevision",
       to_json(ARRAY(SELECT body FROM page WHERE byte_offset < $4 ORDER BY page.revision)) AS items
     FROM accounts WHERE id = $1`,
-    [ownerId, sinceRevision, MAX_PAGE_ITEM_COUNT, MAX_PAGE_BYTE_COUNT],
-  );
+    values: [ownerId, sinceRevision, MAX_PAGE_ITEM_COUNT, MAX_PAGE_BYTE_COUNT],
+  });
   if (!rows[0]) {
     throw createAccountDeletedError(ownerId);
   }

@@ -42,43 +42,58 @@ export async function withdrawReviews(
   );
 }
 
-/** Returns the visible reviews after `cursor`, newest first. */
-export async function listReviews(
-  database: Queryable,
-  {
-    spotId,
-    cursor,
-    limit,
-  }: { spotId: string; cursor?: ReviewCursor; limit: number },
-): Promise<Review[]> {
-  const { rows } = await database.query(
-    `SELECT reviews.id, spot_id AS "spotId", author_id AS "authorId",
-      profile.content ->> 'displayName' AS "authorDisplayName",
-      stars, text, created_at AS "createdAt", updated_at AS "updatedAt"
-    FROM reviews
-    LEFT JOIN records AS profile
-      ON (profile.owner_id, profile.type, profile.id) = (author_id, 'profile', author_id::text)
-    WHERE spot_id = $1 AND NOT is_hidden
-      AND ($2::timestamptz IS NULL OR (created_at, reviews.id) < ($2, $3))
-    ORDER BY created_at DESC, reviews.id DESC LIMIT $4`,
-    [spotId, cursor?.createdAt, cursor?.id, limit],
-  );
-  return rows.map(row => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-    updatedAt: row.updatedAt.toISOString(),
-  }));
+interface PageQuery {
+  spotId: string;
+  limit: number;
+  cursor?: ReviewCursor;
+  knownChecksum?: string;
 }
 
-export async function getStarCounts(
+/**
+ * Reads the spot's star counts and its visible reviews after `cursor`, newest first.
+ * Returns undefined if they still have `knownChecksum`.
+ */
+export async function readReviewPage(
   database: Queryable,
-  spotId: string,
-): Promise<number[]> {
-  const { rows } = await database.query(
-    'SELECT star_counts FROM spot_ratings WHERE spot_id = $1',
-    [spotId],
+  { spotId, limit, cursor, knownChecksum }: PageQuery,
+) {
+  const { rows } = await database.query<{
+    reviews: Review[];
+    starCounts: number[] | null;
+    checksum: string;
+  }>({
+    name: 'readReviewPage',
+    text: `WITH review AS (
+      SELECT reviews.id, spot_id AS "spotId", author_id AS "authorId",
+        profile.content ->> 'displayName' AS "authorDisplayName",
+        stars, text, created_at AS "createdAt", updated_at AS "updatedAt"
+      FROM reviews
+      LEFT JOIN records AS profile
+        ON (profile.owner_id, profile.type, profile.id) = (author_id, 'profile', author_id::text)
+      WHERE spot_id = $1 AND NOT is_hidden
+        AND ($2::timestamptz IS NULL OR (created_at, reviews.id) < ($2, $3))
+      ORDER BY created_at DESC, reviews.id DESC LIMIT $4
+    ), page AS MATERIALIZED (
+      SELECT ARRAY(SELECT review FROM review ORDER BY "createdAt" DESC, id DESC) AS reviews,
+        (SELECT star_counts FROM spot_ratings WHERE spot_id = $1) AS star_counts
+    )
+    SELECT to_json(reviews) AS reviews, star_counts AS "starCounts", md5(page::text) AS checksum
+    FROM page WHERE md5(page::text) IS DISTINCT FROM $5`,
+    values: [spotId, cursor?.createdAt, cursor?.id, limit, knownChecksum],
+  });
+  const [row] = rows;
+  return (
+    row && {
+      checksum: row.checksum,
+      starCounts: row.starCounts ?? Array<number>(MAX_STARS).fill(0),
+      // PostgreSQL writes a JSON timestamp with the session's UTC offset.
+      reviews: row.reviews.map(review => ({
+        ...review,
+        createdAt: new Date(review.createdAt).toISOString(),
+        updatedAt: new Date(review.updatedAt).toISOString(),
+      })),
+    }
   );
-  return rows[0]?.star_counts ?? Array(MAX_STARS).fill(0);
 }
 
 /** Lists the visible spots that have a visible review. Returns undefined if the list still has `knownChecksum`. */
@@ -89,8 +104,9 @@ export async function listRatedSpots(
   const { rows } = await database.query<{
     spots: { spotId: string; starCounts: number[] }[];
     checksum: string;
-  }>(
-    `SELECT spots, md5(spots::text) AS checksum FROM (
+  }>({
+    name: 'listRatedSpots',
+    text: `SELECT spots, md5(spots::text) AS checksum FROM (
       SELECT coalesce(json_agg(rating), '[]') AS spots FROM (
         SELECT spot_id AS "spotId", star_counts AS "starCounts"
         FROM spot_ratings JOIN spots ON spots.id = spot_id
@@ -98,8 +114,8 @@ export async function listRatedSpots(
       ) AS rating
     ) AS list
     WHERE md5(spots::text) IS DISTINCT FROM $1`,
-    [knownChecksum],
-  );
+    values: [knownChecksum],
+  });
   return rows[0];
 }
 
