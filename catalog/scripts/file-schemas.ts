@@ -6,19 +6,11 @@ import {
   speciesSchema,
   spotSchema,
 } from '@sumbi/models/catalog';
+import { timeZoneSchema } from '@sumbi/models/geo';
 import { localizedTextSchema } from '@sumbi/models/language';
 import { z } from 'zod';
 
 const completeTextSchema = localizedTextSchema.required().strict();
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const spotEntrySchema = spotSchema
   .omit({
@@ -44,7 +36,7 @@ export type SpotEntry = z.infer<typeof spotEntrySchema>;
 export const regionFileSchema = z.strictObject({
   countryCode: countryCodeSchema,
   name: completeTextSchema,
-  timeZone: z.string().refine(isTimeZone, 'Expected an IANA time zone name'),
+  timeZone: timeZoneSchema,
   biogeographicRealm: z.enum(BIOGEOGRAPHIC_REALMS),
   spots: z.array(spotEntrySchema).min(1),
 });

@@ -14,7 +14,7 @@ export const emailSchema = typedTextSchema
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email());
 
-export const signInCodeSchema = typedTextSchema.regex(
+const signInCodeSchema = typedTextSchema.regex(
   new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
 );
 

@@ -29,9 +29,8 @@ export const BIOGEOGRAPHIC_REALMS = [
   'southernOcean',
   'freshwater',
 ] as const;
-export type BiogeographicRealm = (typeof BIOGEOGRAPHIC_REALMS)[number];
 
-export const SPECIES_HAZARDS = [
+const SPECIES_HAZARDS = [
   'venomousSpines',
   'venomousBite',
   'sting',
@@ -40,7 +39,6 @@ export const SPECIES_HAZARDS = [
   'toxic',
   'largeAnimal',
 ] as const;
-export type SpeciesHazard = (typeof SPECIES_HAZARDS)[number];
 
 export const speciesSchema = z.object({
   id: catalogIdSchema,

@@ -9,6 +9,19 @@ export interface Position {
   lon: number;
 }
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z
+  .string()
+  .refine(isTimeZone, 'Expected an IANA time zone name');
+
 export const hemisphereSchema = z.enum(['north', 'south']);
 export type Hemisphere = z.infer<typeof hemisphereSchema>;
 

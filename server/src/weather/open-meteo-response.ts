@@ -4,6 +4,7 @@ import {
   type MarineValues,
   type WeatherSeries,
 } from '@sumbi/models/conditions';
+import { timeZoneSchema } from '@sumbi/models/geo';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -37,15 +38,6 @@ export const MARINE_VARIABLES: Record<keyof MarineValues, Variable> = {
   seaLevelM:        { name: 'sea_level_height_msl',    unit: 'm',   range: [-15, 15] },
 };
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 const valuesSchema = z.array(z.number().nullable());
 
 export const marineResponseSchema = z.object({
@@ -56,7 +48,7 @@ export const marineResponseSchema = z.object({
 type MarineResponse = z.infer<typeof marineResponseSchema>;
 
 export const forecastResponseSchema = marineResponseSchema.extend({
-  timezone: z.string().refine(isTimeZone, 'Unknown time zone'),
+  timezone: timeZoneSchema,
   daily: z.object({
     sunrise: z.array(z.uint32().nullable()),
     sunset: z.array(z.uint32().nullable()),
