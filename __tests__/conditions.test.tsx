@@ -132,7 +132,7 @@ describe('the conditions panel', () => {
     await openSpot(SILFRA);
 
     expect(
-      screen.getByText('Inland water has air and wind data only.'),
+      screen.getByText('Inland spots have air and wind data only.'),
     ).toBeOnTheScreen();
     expect(screen.queryByText('Waves')).toBeNull();
   });

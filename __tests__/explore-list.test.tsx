@@ -97,7 +97,7 @@ test("the depth range uses the user's units", async () => {
   await openExploreList(device);
   await pressControl('Filters');
 
-  await decrementSlider('Maximum depth, to');
+  await decrementSlider('Max depth, to');
 
   expect(await screen.findByText('155 ft or less')).toBeOnTheScreen();
 });

@@ -76,7 +76,7 @@ test('the last import can be undone', async () => {
   await importDives(2);
 
   await pressControl('Undo');
-  await pressControl('Remove 2 dives');
+  await pressControl('Delete 2 dives');
 
   expect(
     await screen.findByText(/^Once you have logged a dive/),
@@ -91,7 +91,7 @@ test('undo offers to keep a dive that was edited since', async () => {
   });
 
   await pressControl('Undo');
-  await pressControl('Remove 2 unchanged dives');
+  await pressControl('Delete 2 unchanged dives');
 
   expect(
     await screen.findByText(/^Save your dive in a file/),

@@ -101,7 +101,7 @@ describe('device storage of format version 1', () => {
   test('reopens the rejected log for correction', async () => {
     await launchOffline('Sync');
 
-    await pressControl('Correct');
+    await pressControl('Fix');
 
     expect(await screen.findByDisplayValue('Rejected note')).toBeOnTheScreen();
   });

@@ -98,7 +98,7 @@ test('the notice on Profile leads to the cause of a rejection', async () => {
 test('correcting a rejected log opens the editor with its values', async () => {
   await launchWithChanges(saveFutureLog);
 
-  await pressControl('Correct');
+  await pressControl('Fix');
 
   expect(await screen.findByDisplayValue('23.5')).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ test('a rejected My Spot can be corrected', async () => {
   );
   await act(async () => device.setNetwork({ isOnline: true }));
 
-  await pressControl('Correct');
+  await pressControl('Fix');
   await enterText('Name', 'North reef');
   await pressControl('Save');
 

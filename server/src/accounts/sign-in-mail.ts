@@ -12,12 +12,12 @@ const TEXTS: Record<
     notice: 'If you did not ask for this code, you can ignore this email.',
   },
   ko: {
-    label: 'Sumbi 로그인 인증번호: ',
+    label: '숨비 로그인 코드: ',
     instruction: `${SIGN_IN_CODE_LIFETIME_MIN}분 안에 앱에 입력해 주세요. 한 번만 사용할 수 있습니다.`,
-    notice: '인증번호를 요청하지 않으셨다면 이 메일은 무시하셔도 됩니다.',
+    notice: '코드를 요청하지 않으셨다면 이 메일은 무시하셔도 됩니다.',
   },
   ja: {
-    label: 'Sumbiのログイン認証コード：',
+    label: 'スンビのログインコード：',
     instruction: `${SIGN_IN_CODE_LIFETIME_MIN}分以内にアプリに入力してください。使用できるのは1回のみです。`,
     notice: 'お心当たりがない場合は、このメールを破棄してください。',
   },

@@ -72,8 +72,8 @@ it('delivers a code that signs the recipient in', async () => {
 
 it.each([
   ['en', /^Your Sumbi sign-in code: \d{6}$/],
-  ['ko', /^Sumbi 로그인 인증번호: \d{6}$/],
-  ['ja', /^Sumbiのログイン認証コード：\d{6}$/],
+  ['ko', /^숨비 로그인 코드: \d{6}$/],
+  ['ja', /^スンビのログインコード：\d{6}$/],
   ['zh', /^Sumbi 登录验证码：\d{6}$/],
 ])('writes the mail in %s', async (language, expectedSubject) => {
   await requestCode(createEmail(), language);

@@ -3,9 +3,9 @@ export const about = {
   nameOrigin:
     'Named after sumbisori, the whistle of Jeju’s free divers as they surface.',
   version: 'Version {{version}}',
-  catalogTitle: 'About the catalogue',
+  catalogTitle: 'About the catalog',
   catalogNote:
-    'Descriptions, depths, grades and illustrations were written and drawn by an AI model, not surveyed. Positions and species were checked against the public records below where those exist. Always confirm a dive with a local operator.',
+    'Descriptions, depths, difficulty levels and illustrations were written and drawn by an AI model, not surveyed. Positions and species were checked against the public records below where those exist. Always confirm a dive with a local operator.',
   creditsTitle: 'Data sources',
   creditRoles: {
     positions: 'Spot positions',
@@ -23,7 +23,7 @@ export const about = {
     },
     location: {
       title: 'Your location',
-      text: 'Distances and recommendations are worked out on your phone. Your position reaches our server only if you save it as a My Spot, or in a photo or video that carries its location.',
+      text: 'Distances and recommendations are calculated on your phone. Your location reaches our server only if you save it as a My Spot or attach a photo or video that includes it.',
     },
     account: {
       title: 'With an account',
@@ -31,7 +31,7 @@ export const about = {
     },
     media: {
       title: 'Photos and videos',
-      text: 'Photos are usually saved anew when you attach them, which drops the place where they were taken. Videos, and photos that your phone can’t convert, are uploaded as they are and may still include it. Sumbi never reads that location.',
+      text: 'Photos are usually saved again when you attach them, which removes the location where they were taken. Videos, and photos that your phone can’t convert, are uploaded as they are and may still include it. Sumbi never reads that location.',
     },
     phone: {
       title: 'On your phone',
@@ -43,11 +43,11 @@ export const about = {
     },
     services: {
       title: 'Other services',
-      text: 'Apple or Google supplies the map and sees the area you view. An email service delivers your sign-in codes, and a hosting provider may hold the server’s data. For a My Spot’s forecast, our server sends the weather provider a position rounded to about 5 km and nothing about you.\n\nError reports go to Sentry with technical details of your phone, such as its model and system version. The report of a crash also has a random ID for this installation. No report is linked to your account or includes what you wrote or saved.',
+      text: 'Apple or Google supplies the map and sees the area you view. An email service delivers your sign-in codes, and a hosting provider may hold the server’s data. For a My Spot’s forecast, our server sends the weather provider a position rounded to about 5 km and nothing about you.\n\nError reports go to Sentry with technical details of your phone, such as its model and system version. A crash report also has a random ID for this installation. No report is linked to your account or includes what you wrote or saved.',
     },
     deletion: {
       title: 'Export and deletion',
-      text: 'You can export your logbook at any time. Deleting your account in Settings removes your data from the server at once, and from your other phones when they next connect. Your reviews stay without your name, though a diver who has already loaded them sees it until they load again, and one who blocked you keeps it in that list. Copies in server backups remain until those backups expire.',
+      text: 'You can export your logbook at any time. Deleting your account in Settings removes your data from the server at once, and from your other phones when they next connect. Your reviews stay, without your name. Divers who already loaded them see your name until they reload, and it stays in the blocked list of anyone who blocked you. Copies in server backups remain until those backups expire.',
     },
   },
 };

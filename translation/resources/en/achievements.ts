@@ -34,8 +34,8 @@ export const achievements = {
     mySpots_other: 'Add {{count, number}} spots of your own.',
     maxDepth_other:
       'Log a dive to {{count, number}} {{unit}}, within the limits of your training.',
-    bottomTimeMin_one: 'Spend an hour underwater in all.',
-    bottomTimeMin_other: 'Spend {{count, number}} hours underwater in all.',
+    bottomTimeMin_one: 'Spend an hour underwater in total.',
+    bottomTimeMin_other: 'Spend {{count, number}} hours underwater in total.',
   },
   toast: {
     single: 'Achievement unlocked',

@@ -46,7 +46,7 @@ export const catalog = {
   hazards: {
     current: 'Current',
     strongCurrent: 'Strong current',
-    downCurrent: 'Down current',
+    downCurrent: 'Downcurrent',
     surge: 'Surge',
     overhead: 'Overhead sections',
     depth: 'Great depth',

@@ -31,7 +31,7 @@ export const common = {
   },
   discardChanges: {
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message: 'What you entered here hasn’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

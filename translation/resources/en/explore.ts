@@ -44,10 +44,10 @@ export const explore = {
     difficulty: 'Difficulty',
     activity: 'Activity',
     entry: 'Entry',
-    siteType: 'Site type',
+    siteType: 'Spot type',
     season: 'Season',
     inSeason: 'In season now',
-    depth: 'Maximum depth',
+    depth: 'Max depth',
     temperature: 'Water temperature now',
     depthChip: 'Depth {{range}}',
     temperatureChip: 'Water {{range}}',
@@ -67,7 +67,7 @@ export const explore = {
   },
   notice: {
     offline: 'No connection. Scores {{asOf}}.',
-    outdated: 'Scores are out of date: {{asOf}}.',
+    outdated: 'Scores are outdated ({{asOf}}).',
     offlineWithoutScores:
       'No connection. Scores appear when you’re back online.',
     unavailable: 'Conditions are unavailable right now.',

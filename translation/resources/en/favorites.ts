@@ -6,7 +6,7 @@ export const favorites = {
   empty: {
     title: 'No favorites yet',
     message:
-      'Tap the heart on a spot to follow its week here. Its forecast is saved for when you have no signal.',
+      'Tap the heart on a spot to see its week ahead here. Its forecast is saved for when you have no signal.',
     action: 'Explore spots',
   },
 };

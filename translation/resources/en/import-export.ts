@@ -59,8 +59,8 @@ export const importExport = {
   },
   fields: {
     date: 'Date',
-    time: 'Start time',
-    endTime: 'End time',
+    time: 'Time in',
+    endTime: 'Time out',
     dateTime: 'Date and time',
     spotName: 'Spot',
     location: 'Location',
@@ -96,7 +96,7 @@ export const importExport = {
     mySpot: 'My Spot',
     newDives: {
       label: 'New',
-      hint: 'You can undo this import afterwards.',
+      hint: 'You can undo this import afterward.',
       empty: 'This file adds no dives to your logbook.',
     },
     duplicates: {
@@ -110,9 +110,9 @@ export const importExport = {
       empty: 'Every entry could be read.',
     },
     newSpots_one:
-      '{{count, number}} site is added to My Spots, where you can rename it.',
+      '{{count, number}} spot is added to My Spots, where you can rename it.',
     newSpots_other:
-      '{{count, number}} sites are added to My Spots, where you can rename them.',
+      '{{count, number}} spots are added to My Spots, where you can rename them.',
     save_one: 'Import {{count, number}} dive',
     save_other: 'Import {{count, number}} dives',
   },
@@ -138,18 +138,18 @@ export const importExport = {
     action: 'Undo',
     title: 'Undo this import?',
     message:
-      'The imported dives are removed, with the My Spots that only they use. Your other dives stay.',
+      'The imported dives are deleted, with the My Spots that only they use. Your other dives stay.',
     changed_one:
       'You have edited {{count, number}} of these dives or added photos or videos to it.',
     changed_other:
       'You have edited {{count, number}} of these dives or added photos or videos to them.',
-    remove_one: 'Remove {{count, number}} dive',
-    remove_other: 'Remove {{count, number}} dives',
-    removeUnchanged_one: 'Remove {{count, number}} unchanged dive',
-    removeUnchanged_other: 'Remove {{count, number}} unchanged dives',
-    removeAll: 'Remove all, with my changes',
-    done_one: '{{count, number}} dive removed',
-    done_other: '{{count, number}} dives removed',
+    remove_one: 'Delete {{count, number}} dive',
+    remove_other: 'Delete {{count, number}} dives',
+    removeUnchanged_one: 'Delete {{count, number}} unchanged dive',
+    removeUnchanged_other: 'Delete {{count, number}} unchanged dives',
+    removeAll: 'Delete all, with my changes',
+    done_one: '{{count, number}} dive deleted',
+    done_other: '{{count, number}} dives deleted',
   },
   export: {
     title: 'Take it with you',

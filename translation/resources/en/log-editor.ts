@@ -10,7 +10,7 @@ export const logEditor = {
   },
   minuteUnit: 'min',
   details: 'Details (optional)',
-  equipment: 'Equipment',
+  equipment: 'Gear',
   tankHint: 'Water volume, not cubic feet: an 80 ft³ AL80 is 11.1 L.',
   wetsuit: '{{thicknessMm}} mm wetsuit',
   drysuit: 'Drysuit',
@@ -32,7 +32,7 @@ export const logEditor = {
     exceedsMaxDepth: 'Can’t be deeper than max depth.',
     exceedsStartPressure: 'Can’t be higher than start pressure.',
     logbookFull:
-      'A logbook holds at most {{maxCount, number}} dives. Delete one to save this dive.',
+      'A logbook holds up to {{maxCount, number}} dives. Delete one to save this dive.',
   },
   spotPicker: {
     title: 'Choose a spot',

@@ -27,7 +27,7 @@ export const logbook = {
   },
   syncStates: {
     pending: 'Waiting to sync',
-    rejected: 'A change to this dive could not be synced.',
+    rejected: 'A change to this dive couldn’t be synced.',
   },
   draft: {
     message: 'You have an unfinished log.',
@@ -37,7 +37,7 @@ export const logbook = {
     title: 'Keep every dive',
     message: 'Sign in with your email to start your logbook.',
     offline: 'Log on the boat without signal. It syncs later.',
-    memories: 'Add photos, videos and the marine life you met.',
+    memories: 'Add photos, videos and the marine life you saw.',
     progress: 'Follow your progress with stats and achievements.',
   },
   empty: {
@@ -89,7 +89,7 @@ export const logbook = {
     firstSighting: 'First sighting',
     sighting: 'Sighting #{{sightingNumber}}',
     savedOffline: 'Saved on this phone. It syncs when you’re back online.',
-    review: 'Review',
+    review: 'View',
     previousDive: 'Previous dive',
     nextDive: 'Next dive',
     position: 'Dive {{diveNumber}} of {{lastDiveNumber}}',

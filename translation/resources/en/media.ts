@@ -54,9 +54,9 @@ export const media = {
     videoTooLarge:
       'Videos over {{maxVideoSizeMb}} MB were left out. Trim them in your photos app first.',
     tooMany:
-      'A dive holds {{maxCount}} photos and videos, so the rest were left out.',
+      'A dive holds up to {{maxCount}} photos and videos, so the rest were left out.',
     overLimit:
-      'A dive holds {{maxCount}} photos and videos. Remove some to save.',
+      'A dive holds up to {{maxCount}} photos and videos. Remove some to save.',
   },
   viewer: {
     position: '{{position}} of {{itemCount}}',

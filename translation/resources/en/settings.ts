@@ -14,7 +14,7 @@ export const settings = {
   priorDives: {
     title: 'Dives before Sumbi',
     explanation:
-      'Continue the numbering of an earlier logbook. This changes dive numbers only, not statistics or achievements.',
+      'Continue the numbering of an earlier logbook. This changes dive numbers only, not stats or achievements.',
     label: 'Number of dives',
     hint: 'Your first log will be #{{number}}.',
     invalid: 'Enter a whole number from 0 to {{max}}.',

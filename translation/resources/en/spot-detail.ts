@@ -1,11 +1,11 @@
 export const spotDetail = {
   about: 'About this spot',
   activities: 'Activities',
-  siteTypes: 'Site type',
+  siteTypes: 'Spot type',
   approximate: 'Approximate position',
   copyCoordinates: 'Copy coordinates',
   coordinatesCopied: 'Coordinates copied',
-  guideNote: 'Depths and grades are a guide. Check with a local operator.',
+  guideNote: 'Depth and difficulty are a guide. Check with a local operator.',
   bestMonths: 'Best months',
   closedMonths: 'Closed: {{months}}',
   closedNow: 'This spot is closed for the season ({{months}}).',

@@ -82,7 +82,7 @@ export const sync = {
       'This dive already has {{maxMediaCount}} photos and videos. Remove one, then try again.',
   },
   actions: {
-    correct: 'Correct',
+    correct: 'Fix',
     saveAsNew: 'Save as new',
     retry: 'Try again',
   },
