@@ -14,7 +14,7 @@ let first;
 let second;
 
 /** Sends `requestCount` concurrent requests, to the two instances in turn. */
-function sendToBoth(requestCount, sendRequest) {
+function sendRoundRobinRequests(requestCount, sendRequest) {
   return Promise.all(
     range(requestCount).map(index =>
       sendRequest(index % 2 === 0 ? first : second, index),
@@ -72,7 +72,7 @@ test('a sign-out on one instance revokes the token on the other', async () => {
 test('the instances share the limit of 8 codes an hour per email', async () => {
   const email = createEmail();
 
-  const responses = await sendToBoth(12, instance =>
+  const responses = await sendRoundRobinRequests(12, instance =>
     requestCode(instance, email),
   );
 
@@ -87,7 +87,7 @@ test("one account's concurrent writes to both instances are all saved", async ()
   // More than both pools have connections.
   const logs = createLogInputs(50);
 
-  await sendToBoth(50, (instance, index) =>
+  await sendRoundRobinRequests(50, (instance, index) =>
     postLog(createApi(instance, token), logs[index]),
   );
 
@@ -130,13 +130,13 @@ test("a review sent to one instance changes the other's ratings at once", async 
 
 test('a catalogue edit in SQL reaches both instances at once', async () => {
   const getSpot = instance => request(instance.url).get('/v1/spots/kr-munseom');
-  await sendToBoth(2, getSpot);
+  await sendRoundRobinRequests(2, getSpot);
 
   await first.pool.query(
     "UPDATE spots SET max_depth_m = 99 WHERE id = 'kr-munseom'",
   );
 
-  const responses = await sendToBoth(2, getSpot);
+  const responses = await sendRoundRobinRequests(2, getSpot);
   expect(responses.map(({ body }) => body.maxDepthM)).toEqual([99, 99]);
 });
 
@@ -149,7 +149,9 @@ test('only one instance refreshes the weather', async () => {
     vi.spyOn(instance.weatherProvider, 'fetchSeries'),
   );
 
-  await sendToBoth(2, instance => instance.conditionsService.refreshDueSpots());
+  await sendRoundRobinRequests(2, instance =>
+    instance.conditionsService.refreshDueSpots(),
+  );
 
   expect(fetchSpies.map(spy => spy.mock.calls.length).sort()).toEqual([0, 2]);
 });

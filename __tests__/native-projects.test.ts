@@ -12,7 +12,7 @@ function readText(filePath: string): string {
 }
 
 /** Returns the first capture group of each match. */
-function findAll(filePath: string, pattern: RegExp): string[] {
+function listCaptures(filePath: string, pattern: RegExp): string[] {
   return [...readText(filePath).matchAll(pattern)].map(match => match[1]);
 }
 
@@ -23,11 +23,11 @@ test('the Xcode project defines every object that it references', () => {
   const definedIds = Object.values(xcodeProject.hash.project.objects).flatMap(
     Object.keys,
   );
-  const referencedIds = findAll(XCODE_PROJECT_PATH, /\b([0-9A-F]{24})\b/g);
+  const referencedIds = listCaptures(XCODE_PROJECT_PATH, /\b([0-9A-F]{24})\b/g);
   expect(definedIds).toEqual(expect.arrayContaining(referencedIds));
 });
 
-test.each(findAll(XCODE_PROJECT_PATH, /path = "?(Sumbi\/[^";]+)/g))(
+test.each(listCaptures(XCODE_PROJECT_PATH, /path = "?(Sumbi\/[^";]+)/g))(
   'the Xcode project file %s exists',
   filePath => {
     expect(existsSync(`ios/${filePath}`)).toBe(true);
@@ -41,7 +41,7 @@ test.each(['en', 'ko', 'ja', 'zh-Hans'])(
       key.endsWith('UsageDescription'),
     );
     expect(
-      findAll(
+      listCaptures(
         `ios/Sumbi/${language}.lproj/InfoPlist.strings`,
         /^"(\w+)" = "[^"]+";$/gm,
       ),
@@ -56,19 +56,19 @@ test('the privacy manifest declares no tracking', () => {
 
 test('both projects have the version of package.json', () => {
   const versions = new Set([
-    ...findAll(XCODE_PROJECT_PATH, /MARKETING_VERSION = (.+);/g),
-    ...findAll('android/app/build.gradle', /versionName "(.+)"/g),
+    ...listCaptures(XCODE_PROJECT_PATH, /MARKETING_VERSION = (.+);/g),
+    ...listCaptures('android/app/build.gradle', /versionName "(.+)"/g),
   ]);
   expect([...versions]).toEqual([version]);
 });
 
 test('both projects start the component that index.js registers', () => {
   expect([
-    ...findAll(
+    ...listCaptures(
       'ios/Sumbi/AppDelegate.swift',
       /reactNativeFactoryModuleName.+"(.+)"/g,
     ),
-    ...findAll(
+    ...listCaptures(
       'android/app/src/main/java/app/sumbi/MainActivity.kt',
       /getMainComponentName.+"(.+)"/g,
     ),

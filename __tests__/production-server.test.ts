@@ -6,7 +6,7 @@ import { startProductionServer } from '../dev/production-server';
 import { systemClock as clock } from '../server/src/clock';
 import { createApi, createUser } from './support/accounts';
 import { insertSpot } from './support/conditions-server';
-import { runDuringWrite } from './support/database-faults';
+import { injectFaultDuringWrite } from './support/database-faults';
 import { startFakeScorerServer } from './support/fake-scorer-server';
 import { startFakeWeatherServer } from './support/fake-weather-server';
 import { listLogIds, postLog } from './support/log-requests';
@@ -75,7 +75,7 @@ test('the production server loses no write to a SIGKILL in the middle of one', a
   const [acknowledgedLog, interruptedLog] = createLogInputs(2);
   await postLog(api, acknowledgedLog).expect(201);
 
-  await runDuringWrite(pool, {
+  await injectFaultDuringWrite(pool, {
     sendWrite: () => postLog(api, interruptedLog).catch(noop),
     causeFault: server.kill,
   });

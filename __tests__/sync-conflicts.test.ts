@@ -169,7 +169,7 @@ describe('a rejected new log', () => {
     );
   });
 
-  it('needs no attention if the user has deleted it', async () => {
+  it('creates no sync error if the user has deleted it', async () => {
     second.state.deleteRecord('diveLog', futureLog.id);
     await syncPhones();
     expect(second.state).toMatchObject({ syncErrors: [], pendingCount: 0 });
@@ -185,7 +185,7 @@ describe('after a backup is restored', () => {
       UPDATE accounts SET revision = 1, sync_epoch = gen_random_uuid()`);
   }
 
-  /** Restores a backup that lacks nothing. */
+  /** Restores a backup that contains every record. */
   function restoreCurrentBackup() {
     return server.pool.query(
       'UPDATE accounts SET sync_epoch = gen_random_uuid()',

@@ -47,7 +47,7 @@ function interceptRequests(phone) {
       }
       return suspendedRequests.shift();
     },
-    /** Puts a request back with its response, so that other steps run before the response arrives. */
+    /** Requeues a request with its response, so that other steps run before the response arrives. */
     suspendResponse(request, response) {
       suspendedRequests.unshift({ ...request, send: async () => response });
     },
@@ -194,7 +194,7 @@ async function runSchedule(phones, schedule) {
   return model;
 }
 
-function expectNothingLost(records, { savedRecords, deletedIds, favorites }) {
+function expectNoDataLoss(records, { savedRecords, deletedIds, favorites }) {
   savedRecords.forEach(({ type, logId, fields }, id) => {
     const isDeleted = deletedIds.has(id) || deletedIds.has(logId);
     expect(records[type].get(id)).toEqual(
@@ -219,7 +219,7 @@ it(
           server,
           phones[0].account.account.email,
         );
-        expectNothingLost(newPhone.state.records, model);
+        expectNoDataLoss(newPhone.state.records, model);
         for (const { state, device } of phones) {
           expect(state.records).toEqual(newPhone.state.records);
           expect(state.pendingCount).toBe(0);

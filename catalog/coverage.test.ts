@@ -4,12 +4,12 @@ import { readCatalog } from './scripts/read-catalog';
 
 const { regions, spots, species, achievements } = readCatalog();
 
-function countSpotsIn(...countryCodes) {
+function countSpotsInCountries(...countryCodes) {
   return spots.filter(spot => countryCodes.includes(spot.region.countryCode))
     .length;
 }
 
-function countSpotsFor(activity) {
+function countSpotsWithActivity(activity) {
   return spots.filter(spot => spot.activities.includes(activity)).length;
 }
 
@@ -20,15 +20,15 @@ test.each([
     'countries and territories',
     new Set(regions.map(region => region.countryCode)).size,
   ],
-  [20, 'spots in Korea', countSpotsIn('KR')],
-  [45, 'spots in Japan', countSpotsIn('JP')],
+  [20, 'spots in Korea', countSpotsInCountries('KR')],
+  [45, 'spots in Japan', countSpotsInCountries('JP')],
   [
     15,
     'spots in Taiwan, Hong Kong and mainland China',
-    countSpotsIn('TW', 'HK', 'CN'),
+    countSpotsInCountries('TW', 'HK', 'CN'),
   ],
-  [100, 'snorkeling spots', countSpotsFor('snorkel')],
-  [80, 'skin diving spots', countSpotsFor('skin')],
+  [100, 'snorkeling spots', countSpotsWithActivity('snorkel')],
+  [80, 'skin diving spots', countSpotsWithActivity('skin')],
   [240, 'species', species.length],
   [36, 'achievements', achievements.length],
 ])('the catalogue has at least %d %s', (minCount, _subject, count) => {

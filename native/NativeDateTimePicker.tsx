@@ -5,7 +5,7 @@ import {
   convertToDateTime,
   convertToUtcDate,
   getDate,
-} from '@sumbi/models/logbook';
+} from '@sumbi/models/time';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {

@@ -163,7 +163,7 @@ test("a pin's tip lies on its position in both Google Maps and Apple Maps", asyn
   });
 });
 
-test('a static map lets touches through to the page', async () => {
+test('a static map does not intercept touches', async () => {
   await renderReadyMap({ isInteractive: false });
   expect(screen.root).toHaveStyle({ pointerEvents: 'none' });
 });

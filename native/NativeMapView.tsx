@@ -12,9 +12,9 @@ import MapView from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps } from '../components/common/native-components';
 import {
-  fromBoundingBox,
-  fromNativeRegion,
-  toNativeRegion,
+  convertFromBoundingBox,
+  convertFromNativeRegion,
+  convertToNativeRegion,
 } from './map-region';
 import { NativeMapMarker } from './NativeMapMarker';
 
@@ -46,7 +46,10 @@ export function NativeMapView({
 
   function animateToRegion(region: MapRegion) {
     if (isReady) {
-      mapRef.current?.animateToRegion(toNativeRegion(region), durationMs);
+      mapRef.current?.animateToRegion(
+        convertToNativeRegion(region),
+        durationMs,
+      );
       setUnreportedRegion(region);
     } else {
       pendingRegionRef.current = region;
@@ -59,7 +62,7 @@ export function NativeMapView({
     mapRef.current
       ?.getMapBoundaries()
       .then(
-        boundingBox => handleRegionChange(fromBoundingBox(boundingBox)),
+        boundingBox => handleRegionChange(convertFromBoundingBox(boundingBox)),
         noop,
       );
   });
@@ -95,7 +98,7 @@ export function NativeMapView({
       <MapView
         ref={mapRef}
         style={StyleSheet.absoluteFill}
-        initialRegion={toNativeRegion(initialRegion)}
+        initialRegion={convertToNativeRegion(initialRegion)}
         moveOnMarkerPress={false}
         pitchEnabled={false}
         poiClickEnabled={false}
@@ -108,7 +111,7 @@ export function NativeMapView({
         }
         onMapReady={() => setIsMapLoaded(true)}
         onRegionChangeComplete={region =>
-          handleRegionChange(fromNativeRegion(region))
+          handleRegionChange(convertFromNativeRegion(region))
         }
         onPress={({ nativeEvent: { coordinate } }) =>
           onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })

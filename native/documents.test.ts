@@ -44,8 +44,8 @@ function createReadStream(byteChunks, error) {
 }
 
 async function readPickedFile(maxSizeBytes = 100) {
-  const picked = await documentService.pickDocument();
-  return picked.readContent(maxSizeBytes);
+  const pickedDocument = await documentService.pickDocument();
+  return pickedDocument.readContent(maxSizeBytes);
 }
 
 function shareTable() {

@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 import {
-  fromBoundingBox,
-  fromNativeRegion,
-  toNativeRegion,
+  convertFromBoundingBox,
+  convertFromNativeRegion,
+  convertToNativeRegion,
 } from './map-region';
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
 ])(
   'a native longitude span of %i° becomes %i°',
   (longitudeDelta, expectedLonDelta) => {
-    const region = fromNativeRegion({
+    const region = convertFromNativeRegion({
       latitude: -17,
       longitude: 179,
       latitudeDelta: 30,
@@ -32,7 +32,7 @@ test.each([
 test.each([-165, 195])(
   'a bounding box from 175° to %i° is centred east of the antimeridian',
   eastLon => {
-    const region = fromBoundingBox({
+    const region = convertFromBoundingBox({
       southWest: { latitude: -22, longitude: 175 },
       northEast: { latitude: -12, longitude: eastLon },
     });
@@ -42,7 +42,7 @@ test.each([-165, 195])(
 
 test('the whole world is narrowed to a span that both maps accept', () => {
   expect(
-    toNativeRegion({ lat: 0, lon: 120, latDelta: 200, lonDelta: 360 }),
+    convertToNativeRegion({ lat: 0, lon: 120, latDelta: 200, lonDelta: 360 }),
   ).toEqual({
     latitude: 0,
     longitude: 120,

@@ -6,7 +6,7 @@ const MAX_LAT_DELTA = 170;
 /** At 360°, both edges have the same longitude, which Google Maps reads as a width of zero. */
 const MAX_LON_DELTA = 359;
 
-export function toNativeRegion(region: MapRegion): Region {
+export function convertToNativeRegion(region: MapRegion): Region {
   return {
     latitude: region.lat,
     longitude: region.lon,
@@ -20,7 +20,7 @@ function normalizeLonDelta(lonDelta: number): number {
   return lonDelta > 0 ? Math.min(lonDelta, 360) : lonDelta + 360;
 }
 
-export function fromNativeRegion(region: Region): MapRegion {
+export function convertFromNativeRegion(region: Region): MapRegion {
   return {
     lat: region.latitude,
     lon: region.longitude,
@@ -29,7 +29,7 @@ export function fromNativeRegion(region: Region): MapRegion {
   };
 }
 
-export function fromBoundingBox({
+export function convertFromBoundingBox({
   northEast,
   southWest,
 }: BoundingBox): MapRegion {

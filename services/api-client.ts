@@ -72,7 +72,7 @@ export function createApiClient(httpClient: AxiosInstance) {
         response,
       ).error;
       const error = new RequestError(code, message, response.status, fields);
-      // A late response to an earlier token says nothing about the current one.
+      // A late response to an earlier token must not invalidate the current one.
       if (response.status === 401 && token && token === requestToken) {
         unauthorizedListener?.(error);
       }

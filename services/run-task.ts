@@ -1,7 +1,7 @@
 import type { Task } from '@sumbi/models/import';
 import { delay } from 'es-toolkit';
 
-/** How long a task can occupy the JavaScript thread before touches and rendering get it. */
+/** How long a task can occupy the JavaScript thread before it yields to input and rendering. */
 const TIME_SLICE_MS = 50;
 
 /** Runs `task` without blocking the screen. Rejects with an `AbortError` once `signal` aborts. */

@@ -186,8 +186,8 @@ describe('deleting the account', () => {
 });
 
 describe("a deleted account's phone without a valid token", () => {
-  /** Returns a phone that has one synced log and does not know of the deletion. */
-  async function startUninformedPhone() {
+  /** Returns a phone that has one synced log and has not synced since its account was deleted. */
+  async function startPhoneWithDeletedAccount() {
     const [phone, otherPhone] = await startPhonePair(server);
     phone.state.saveRecord('diveLog', createLogInput());
     await phone.syncRecords();
@@ -197,7 +197,7 @@ describe("a deleted account's phone without a valid token", () => {
   }
 
   it('erases its copy after a 401', async () => {
-    const phone = await startUninformedPhone();
+    const phone = await startPhoneWithDeletedAccount();
     await phone.syncRecords();
     await expect
       .poll(() => listStorageKeys(phone), WAIT_OPTIONS)
@@ -205,7 +205,7 @@ describe("a deleted account's phone without a valid token", () => {
   });
 
   it('erases its copy at a launch without the keychain entry', async () => {
-    const phone = await startUninformedPhone();
+    const phone = await startPhoneWithDeletedAccount();
     await phone.device.services.tokenStorage.clearToken();
     await phone.restartApp();
     await expect
@@ -214,7 +214,7 @@ describe("a deleted account's phone without a valid token", () => {
   });
 
   it("does not upload its copy to the email's new account", async () => {
-    const phone = await startUninformedPhone();
+    const phone = await startPhoneWithDeletedAccount();
     const { email } = phone.account.account;
     await phone.device.services.tokenStorage.clearToken();
     phone.device.setNetwork({ isOnline: false });

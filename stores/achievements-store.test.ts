@@ -11,7 +11,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-/** Signs in without syncing, so the first pull is still to come. */
+/** Signs in without syncing, so the first pull is pending. */
 async function createPhone(email = createEmail()) {
   const device = createTestDevice({ serverUrl: server.url });
   const stores = createStores(device.services);

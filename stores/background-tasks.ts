@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sumbi/models/time';
 import { RequestError } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
 import type { Stores } from '.';
@@ -5,14 +6,14 @@ import { prefetchFavoriteConditions } from './favorite-conditions';
 import type { RecordsState } from './records-store';
 
 const CLOCK_INTERVAL_MS = 60_000;
-const CONDITIONS_INTERVAL_MS = 5 * 60_000;
+const CONDITIONS_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Refreshes the stores at launch, on foreground and on reconnect. Returns a function that stops. */
 export function startBackgroundTasks(
   stores: Stores,
   deviceServices: DeviceServices,
 ): () => void {
-  /** A failed request is expected at sea: screens keep their stored data until the next refresh. */
+  /** A failed request is expected offline: screens keep their stored data until the next refresh. */
   function runTask(task: Promise<unknown>): void {
     task.catch(error => {
       if (!(error instanceof RequestError)) {

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import axios from 'axios';
 import { noop, range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -22,16 +22,16 @@ beforeEach(() => {
   vi.setSystemTime(NOW_MS);
 });
 
-/** The server lists `listed` and returns `opened` for any spot. */
+/** The server lists `listedSummary` and returns `spotConditions` for any spot. */
 async function setUpStore({
-  listed = OLDER_SCORING_100,
-  opened = NEWER_SCORING_75,
+  listedSummary = OLDER_SCORING_100,
+  spotConditions = NEWER_SCORING_75,
 } = {}) {
   const server = await startFakeServer((response, { url }) => {
     const spotId = url.pathname.split('/')[3];
     const body = spotId
-      ? { ...opened, spotId }
-      : { items: [listed], source: listed.source };
+      ? { ...spotConditions, spotId }
+      : { items: [listedSummary], source: listedSummary.source };
     response.end(JSON.stringify(body));
   });
   onTestFinished(server.close);
@@ -55,8 +55,8 @@ test('an older summary does not replace the values of an opened spot', async () 
 
 test('a newer summary replaces the values of an opened spot', async () => {
   const { getState } = await setUpStore({
-    listed: NEWER_SCORING_75,
-    opened: OLDER_SCORING_100,
+    listedSummary: NEWER_SCORING_75,
+    spotConditions: OLDER_SCORING_100,
   });
   await getState().refreshDetails('reef');
 
@@ -66,7 +66,7 @@ test('a newer summary replaces the values of an opened spot', async () => {
 });
 
 test('opening a spot whose summary is unchanged keeps the views', async () => {
-  const { getState } = await setUpStore({ listed: NEWER_SCORING_75 });
+  const { getState } = await setUpStore({ listedSummary: NEWER_SCORING_75 });
   await getState().refreshSummaries();
   const { viewsBySpotId } = getState();
 

@@ -77,8 +77,8 @@ export function createConditionsStore({
   return createStore<ConditionsState>()((set, get) => {
     function mergeSummaries({ items, source }: ConditionsList) {
       for (const summary of items) {
-        const existing = summariesBySpotId.get(summary.spotId);
-        if (!existing || !isNewerSummary(existing, summary)) {
+        const existingSummary = summariesBySpotId.get(summary.spotId);
+        if (!existingSummary || !isNewerSummary(existingSummary, summary)) {
           summariesBySpotId.set(summary.spotId, summary);
         }
       }

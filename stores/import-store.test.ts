@@ -39,8 +39,8 @@ beforeEach(async () => {
 afterAll(() => server.close());
 
 function readDives(diveCount) {
-  const picked = createPickedDocument(createSubsurfaceFile(diveCount));
-  return getImportState().readDocument(picked, NAMING);
+  const pickedDocument = createPickedDocument(createSubsurfaceFile(diveCount));
+  return getImportState().readDocument(pickedDocument, NAMING);
 }
 
 function savePreview() {

@@ -63,7 +63,7 @@ export interface ImportState {
   previewTable(naming: SpotNaming): Promise<void>;
   /** The dives that were saved before a failure stay, and `lastImport` lists them. */
   savePlan(plan: ImportPlan): Promise<void>;
-  /** Neither of these two interrupts saving. */
+  /** Neither of the next two methods interrupts a save. */
   returnToPreviousStep(): void;
   cancelImport(): void;
   /** Deletes `logIds`, then the My Spots of `lastImport` that are unedited and unused. */
@@ -217,8 +217,8 @@ export function createImportStore({
   }
 
   function* readTable(step: ColumnsStep, naming: SpotNaming): Task<ImportStep> {
-    const parsing = parseCsvTable(step.table, step.answers);
-    const logbook = yield* scaleProgress(parsing, 0, PARSE_PROGRESS);
+    const parseTask = parseCsvTable(step.table, step.answers);
+    const logbook = yield* scaleProgress(parseTask, 0, PARSE_PROGRESS);
     const plan = yield* createPlan(logbook, naming);
     return { name: 'preview', plan, previousStep: step };
   }

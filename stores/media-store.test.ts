@@ -100,7 +100,7 @@ test('a file stays while another account replaces a session without a sign-out',
   expect(countFiles(phone)).toBe(1);
 });
 
-test('a file that nothing refers to is deleted at launch', async () => {
+test('an unreferenced file is deleted at launch', async () => {
   const phone = await startMediaPhone(server);
   const { ownerId } = phone.getState('account').account;
   phone.device.media.files.set(`${ownerId}.unknown.jpg`, Buffer.alloc(1));

@@ -45,7 +45,7 @@ it('loads the conditions of a spot that is not synced yet', async () => {
   expect(await refreshConditions(spot)).toBe('loaded');
 });
 
-it('publishes the stored conditions after a restart without signal', async () => {
+it('publishes the stored conditions after an offline restart', async () => {
   const { device, refreshConditions, spot } = await startPhoneWithSpot();
   await refreshConditions(spot);
   device.setNetwork({ isOnline: false });

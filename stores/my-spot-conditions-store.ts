@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@sumbi/models/conditions';
 import {
   getWeatherCell,
   hasPosition,
@@ -6,6 +5,7 @@ import {
   type LocatedMySpot,
   type MySpotConditions,
 } from '@sumbi/models/my-spots';
+import { HOUR_MS } from '@sumbi/models/time';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api-client';
 import { openBoundedCache } from '../services/bounded-cache';

@@ -48,19 +48,19 @@ test('a failed upload resumes at launch', async () => {
   await phone.waitForStatus('uploaded');
 });
 
-test('the Wi-Fi setting holds files, but not records, on mobile data', async () => {
+test('the Wi-Fi setting defers files, but not records, on mobile data', async () => {
   const { phone, uploadFile } = await startPhoneWaitingForWifi();
   expect(phone.getState('records').pendingIds.diveLog.size).toBe(0);
   expect(uploadFile).not.toHaveBeenCalled();
 });
 
-test('a held file uploads on Wi-Fi', async () => {
+test('a deferred file uploads on Wi-Fi', async () => {
   const { phone } = await startPhoneWaitingForWifi();
   phone.device.setNetwork({ isWifi: true });
   await phone.waitForStatus('uploaded');
 });
 
-test('a held file uploads when the Wi-Fi setting is turned off', async () => {
+test('a deferred file uploads when the Wi-Fi setting is turned off', async () => {
   const { phone } = await startPhoneWaitingForWifi();
   phone.getState('uploads').setWifiOnly(false);
   await phone.waitForStatus('uploaded');

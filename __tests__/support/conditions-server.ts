@@ -8,7 +8,7 @@ import { startFakeScorerServer } from './fake-scorer-server';
 import { startFakeWeatherServer } from './fake-weather-server';
 import { createTestClock, startServerInstance } from './test-server';
 
-/** Inserts a boat dive near Hanauma Bay, Hawaii, unless `spot` says otherwise. */
+/** Inserts a boat dive near Hanauma Bay, Hawaii, with the fields of `spot` as overrides. */
 export async function insertSpot(pool, spot) {
   const { id, lat = 21.27, lon = -157.69, waterType = 'sea' } = spot;
   await pool.query(

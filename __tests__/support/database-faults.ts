@@ -12,7 +12,7 @@ async function countBlockedStatements(pool) {
  * Calls `causeFault` when the transaction of `sendWrite` has stored its idempotency key
  * but not its record. Resolves to the result of `sendWrite`.
  */
-export async function runDuringWrite(pool, { sendWrite, causeFault }) {
+export async function injectFaultDuringWrite(pool, { sendWrite, causeFault }) {
   const client = await pool.connect();
   try {
     await client.query('BEGIN; LOCK TABLE records IN SHARE MODE');

@@ -26,7 +26,7 @@ export function createTestDevice({
   }
 
   const device = {
-    /** What the app asked of the device, for assertions. */
+    /** The recorded calls to the device services, for assertions. */
     calls: {
       copiedTexts: [],
       openedUrls: [],

@@ -1,13 +1,12 @@
 import {
   buildConditions,
-  DAY_MS,
   getTideTrend,
-  HOUR_MS,
   type Conditions,
   type ConditionsSite,
   type WeatherHour,
   type WeatherSeries,
 } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS } from '@sumbi/models/time';
 import { range } from 'es-toolkit';
 
 /** A Friday, 09:30 UTC. */

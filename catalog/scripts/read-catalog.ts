@@ -64,7 +64,7 @@ function listJsonFiles(directory: string, subdirectory: string): string[] {
     .map(name => `${subdirectory}/${name}`);
 }
 
-function throwIfAny(errors: string[]): void {
+function assertNoErrors(errors: string[]): void {
   if (errors.length > 0) {
     throw new Error(errors.join('\n'));
   }
@@ -105,7 +105,7 @@ export function readCatalog(directory = CATALOG_DIRECTORY): CatalogSource {
   }));
 
   // The rules cross-reference files, so they are checked only when all files parse.
-  throwIfAny(errors);
-  throwIfAny(findRuleViolations(catalog));
+  assertNoErrors(errors);
+  assertNoErrors(findRuleViolations(catalog));
   return catalog;
 }

@@ -1,4 +1,5 @@
-import { MINUTES_PER_DAY, type DayTide } from '@sumbi/models/conditions';
+import { type DayTide } from '@sumbi/models/conditions';
+import { MINUTES_PER_DAY } from '@sumbi/models/time';
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@sumbi/models/conditions';
+import { HOUR_MS } from '@sumbi/models/time';
 import { useCallback, useEffect, useState } from 'react';
 import type { RefreshStatus } from '../../stores/conditions-store';
 import { useAppStore, useDeviceServices } from '../common';

@@ -1,11 +1,11 @@
 import {
   getCompassPoint,
-  MINUTE_MS,
   type ScoreReason,
   type ScoreStatus,
   type TimeWindow,
   type Warning,
 } from '@sumbi/models/conditions';
+import { MINUTE_MS } from '@sumbi/models/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore, useFormatter } from '../common';

@@ -48,7 +48,10 @@ function ExploreMapContent({ MapView, results, isVisible }: ExploreMapProps) {
         style={StyleSheet.absoluteFill}
       />
       {isVisible && (
-        <MapControls results={results} onLocate={camera.showSurroundings} />
+        <MapControls
+          results={results}
+          onLocate={camera.showSurroundingRegion}
+        />
       )}
       {clusterSpots && (
         <ClusterSheet

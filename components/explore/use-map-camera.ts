@@ -10,14 +10,14 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppStore, type MapViewHandle } from '../common';
 import type { ExploreResults } from './use-explore-results';
 
-/** Decides where the map moves. */
+/** Selects the region to which the map animates. */
 export function useMapCamera(results: ExploreResults) {
   const region = useAppStore('explore', state => state.region);
   const userPosition = useAppStore('location', state => state.position);
   const [initialRegion] = useState(region);
   const mapRef = useRef<MapViewHandle>(null);
   const shownSearchKeyRef = useRef('');
-  // The species filter is a search by another route. The other filters narrow the current view.
+  // The species filter moves the map as a query does. The other filters keep the current region.
   const searchKey = results.query + (results.filters.speciesId ?? '');
   const listSpots = () => [
     ...results.mySpots.filter(hasPosition),
@@ -28,7 +28,7 @@ export function useMapCamera(results: ExploreResults) {
     mapRef.current?.animateToRegion(newRegion);
   }
 
-  function showSurroundings(position: Position) {
+  function showSurroundingRegion(position: Position) {
     showRegion(getSurroundingRegion(position, listSpots()));
   }
 
@@ -45,7 +45,7 @@ export function useMapCamera(results: ExploreResults) {
 
   const showFirstPosition = useEffectEvent(() => {
     if (userPosition && searchKey === '' && !hasPanned(initialRegion, region)) {
-      showSurroundings(userPosition);
+      showSurroundingRegion(userPosition);
     }
   });
   const hasUserPosition = userPosition !== undefined;
@@ -55,7 +55,7 @@ export function useMapCamera(results: ExploreResults) {
     mapRef,
     initialRegion,
     showRegion,
-    showSurroundings,
+    showSurroundingRegion,
     showSearchResults,
   };
 }

@@ -34,9 +34,9 @@ export function Overview({ fileError }: { fileError?: ImportFileError }) {
   async function chooseFile() {
     setIsPicking(true);
     try {
-      const picked = await documents.pickDocument();
-      if (picked) {
-        await readDocument(picked, naming);
+      const pickedDocument = await documents.pickDocument();
+      if (pickedDocument) {
+        await readDocument(pickedDocument, naming);
       }
     } catch (error) {
       showError(error);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { getYear, type NumberedDive } from '@sumbi/models/logbook';
+import { type NumberedDive } from '@sumbi/models/logbook';
 import type { DiveLog } from '@sumbi/models/records';
+import { getYear } from '@sumbi/models/time';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADII } from '../../stylesheets/theme';

@@ -22,7 +22,7 @@ function isNumberField(field: FormField): field is DiveLogNumberField {
   return field in DIVE_LOG_RANGES;
 }
 
-/** Returns a function that words an error code of a log's field, with its limits in the user's units. */
+/** Returns a function that translates an error code of a log's field, with its limits in the user's units. */
 export function useLogErrorMessage() {
   const { t } = useTranslation();
   const { units, formatNumber } = useFormatter();

@@ -35,19 +35,19 @@ function MySpotEditor({
   const saveSpot = useSaveMySpot(target);
   const [isSaved, setIsSaved] = useState(false);
   const isNew = target.mode === 'create';
-  const opensDetail = isNew && !params.newSpot;
+  const shouldOpenDetail = isNew && !params.newSpot;
 
   const title = t(`mySpots.editor.${isNew ? 'newTitle' : 'editTitle'}`);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   // An effect, so that the discard guard is off before the screen closes.
   useEffect(() => {
-    if (isSaved && opensDetail) {
+    if (isSaved && shouldOpenDetail) {
       navigation.replace('MySpotDetail', { spotId: target.spot.id });
     } else if (isSaved) {
       navigation.goBack();
     }
-  }, [navigation, isSaved, opensDetail, target]);
+  }, [navigation, isSaved, shouldOpenDetail, target]);
 
   return (
     <MySpotForm

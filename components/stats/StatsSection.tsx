@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnlocked } from '@sumbi/models/achievements';
-import {
-  getDeviceDateTime,
-  getYearMonth,
-  type NumberedDive,
-} from '@sumbi/models/logbook';
+import { getDeviceDateTime, type NumberedDive } from '@sumbi/models/logbook';
 import { countDivesByRecentMonth } from '@sumbi/models/stats';
+import { getYearMonth } from '@sumbi/models/time';
 import { useTranslation } from 'react-i18next';
 import { Notice, Section, useAppStore, useFormatter } from '../common';
 import { useNumberedDives } from '../logbook';

@@ -12,12 +12,12 @@ export function SyncStatusCard() {
     'records',
     state => state.syncStatus === 'syncing',
   );
-  const needsAttention = !isBlocked && syncErrors.length > 0;
+  const shouldShowErrors = !isBlocked && syncErrors.length > 0;
 
   return (
     <Card>
       <View style={styles.heading}>
-        {needsAttention ? (
+        {shouldShowErrors ? (
           <Icon name="alert-circle-outline" color="error" size={40} />
         ) : (
           <Icon
@@ -28,7 +28,7 @@ export function SyncStatusCard() {
         )}
         <View style={styles.text} aria-live="polite">
           <Text variant="figure" role="heading">
-            {needsAttention
+            {shouldShowErrors
               ? t('sync.errorCount', { count: syncErrors.length })
               : t(`sync.status.${status}.title`)}
           </Text>
@@ -43,7 +43,9 @@ export function SyncStatusCard() {
       </View>
       <Text>
         {t(
-          needsAttention ? 'sync.errorsKept' : `sync.status.${status}.message`,
+          shouldShowErrors
+            ? 'sync.errorsKept'
+            : `sync.status.${status}.message`,
         )}
       </Text>
       <Button {...syncAction} isBusy={isSyncing} />

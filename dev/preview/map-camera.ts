@@ -1,4 +1,4 @@
-import type { Position } from '@sumbi/models/geo';
+import { RADIANS_PER_DEGREE, type Position } from '@sumbi/models/geo';
 import type { MapRegion } from '@sumbi/models/map';
 import { geoMercator, type GeoProjection } from 'd3-geo';
 import { clamp } from 'es-toolkit';
@@ -13,7 +13,6 @@ export interface Camera extends Position {
   scale: number;
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_LATITUDE = 80;
 const MAX_SCALE = 2e7;
 

@@ -30,18 +30,18 @@ export async function servePreviewSource(
 export async function servePreviewBuild(
   apiUrl: string,
 ): Promise<PreviewServer> {
-  const outDir = await mkdtemp(path.join(tmpdir(), 'sumbi-preview-'));
-  await build({ configFile, build: { outDir } });
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sumbi-preview-'));
+  await build({ configFile, build: { outDir: outputDirectory } });
   const server = await preview({
     configFile,
-    build: { outDir },
+    build: { outDir: outputDirectory },
     preview: { ...createServerOptions(apiUrl), port: 0 },
   });
   return {
     url: server.resolvedUrls!.local[0]!,
     async close() {
       await server.close();
-      await rm(outDir, { recursive: true });
+      await rm(outputDirectory, { recursive: true });
     },
   };
 }

@@ -1,17 +1,16 @@
 import type { Spot } from '@sumbi/models/catalog';
-import { getDate } from '@sumbi/models/logbook';
 import {
   diveLogSchema,
   encodeDepthProfile,
   type DepthSample,
   type DiveLog,
 } from '@sumbi/models/records';
+import { DAY_MS, getDate } from '@sumbi/models/time';
 import { meanBy, range, round } from 'es-toolkit';
 import { getSampleId } from './sample-id';
 import { SAMPLE_MY_SPOTS } from './spots';
 import { OVERRIDES_BY_SPOT_ID, SAMPLE_NOTES, SAMPLE_TRIPS } from './trips';
 
-const MS_PER_DAY = 86_400_000;
 const START_TIMES = ['09:10', '11:25', '14:05'];
 const SAMPLE_INTERVAL_MIN = 0.5;
 const SAFETY_STOP = { depthM: 5, durationMin: 4 };
@@ -20,7 +19,7 @@ const FINAL_ASCENT_M_PER_MIN = 5;
 const WARMEST_MONTH_INDEX = 8;
 
 export function subtractDays(time: Date, dayCount: number): Date {
-  return new Date(time.getTime() - dayCount * MS_PER_DAY);
+  return new Date(time.getTime() - dayCount * DAY_MS);
 }
 
 /** Undefined for a spot that is hidden in this database. */

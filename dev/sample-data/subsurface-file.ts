@@ -1,4 +1,4 @@
-import { addMinutes } from '@sumbi/models/logbook';
+import { addMinutes } from '@sumbi/models/time';
 import { range } from 'es-toolkit';
 
 const SITE_COUNT = 200;

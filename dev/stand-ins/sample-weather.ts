@@ -1,11 +1,10 @@
 import {
-  DAY_MS,
-  HOUR_MS,
   type AtmosphereValues,
   type MarineValues,
   type SunTimes,
 } from '@sumbi/models/conditions';
 import type { Position } from '@sumbi/models/geo';
+import { DAY_MS, HOUR_MS } from '@sumbi/models/time';
 import { clamp, round } from 'es-toolkit';
 
 // Every value is a smooth function of position and time, so neighbouring spots
@@ -57,7 +56,7 @@ function getWaterTempC(position: Position, timeMs: number): number {
 }
 
 /** From 0 to about 1.4. Storms are rare, and strongest in a mid-latitude winter. */
-function getStorminess(position: Position, timeMs: number): number {
+function getStormIntensity(position: Position, timeMs: number): number {
   const climate =
     0.6 + Math.abs(position.lat) / 100 - 0.2 * getSeason(position, timeMs);
   return climate * getNoise(position, timeMs, 2) ** 2.5;
@@ -65,7 +64,7 @@ function getStorminess(position: Position, timeMs: number): number {
 
 function getWindSpeedMs(position: Position, timeMs: number): number {
   const seaBreezeMs = 1.6 * getDailyCycle(position, timeMs, 14);
-  return 3.4 + 10 * getStorminess(position, timeMs) + seaBreezeMs;
+  return 3.4 + 10 * getStormIntensity(position, timeMs) + seaBreezeMs;
 }
 
 export function getAtmosphereValues(
@@ -101,7 +100,7 @@ export function getMarineValues(
   timeMs: number,
 ): MarineValues {
   const swellHeightM =
-    0.3 + 2.3 * getStorminess(position, timeMs - 6 * HOUR_MS);
+    0.3 + 2.3 * getStormIntensity(position, timeMs - 6 * HOUR_MS);
   const windWaveHeightM = 0.11 * getWindSpeedMs(position, timeMs);
   const swellPeriodS = 6 + 8 * getNoise(position, timeMs, 5);
   const tidePhase = (TAU * timeMs) / LUNAR_TIDE_PERIOD_MS + position.lon / 9;

@@ -1,9 +1,8 @@
 import {
-  DAY_MS,
-  HOUR_MS,
   MISSING_MARINE_VALUES,
   type WeatherSeries,
 } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS } from '@sumbi/models/time';
 import { range } from 'es-toolkit';
 import type { Clock } from '../../server/src/clock';
 import type {

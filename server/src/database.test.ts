@@ -11,7 +11,7 @@ import {
   test,
 } from 'vitest';
 import { createUser } from '../../__tests__/support/accounts';
-import { runDuringWrite } from '../../__tests__/support/database-faults';
+import { injectFaultDuringWrite } from '../../__tests__/support/database-faults';
 import { listLogIds, postLog } from '../../__tests__/support/log-requests';
 import { createLogInput } from '../../__tests__/support/records';
 import { startServerInstance } from '../../__tests__/support/test-server';
@@ -70,7 +70,7 @@ afterAll(async () => {
 
 describe('a write whose connection is terminated', () => {
   function sendInterruptedWrite(api, log) {
-    return runDuringWrite(database.pool, {
+    return injectFaultDuringWrite(database.pool, {
       sendWrite: () => postLog(api, log),
       causeFault: terminateServerConnections,
     });

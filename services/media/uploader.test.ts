@@ -89,7 +89,7 @@ test('continues with the next file after a failure', async () => {
   expect(state.requests[1].mediaId).toBe(video.id);
 });
 
-test('retries a failed upload unprompted', async () => {
+test('retries a failed upload automatically', async () => {
   const { state, sendResponse } = startUploader([createItem()]);
   await sendResponse('');
   await vi.advanceTimersToNextTimerAsync();

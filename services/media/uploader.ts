@@ -1,9 +1,10 @@
 import { mediaItemSchema, type MediaItem } from '@sumbi/models/records';
+import { MINUTE_MS } from '@sumbi/models/time';
 import { omit, omitBy, sortBy } from 'es-toolkit';
 import type { UploadRequest } from './media-services';
 
 const FIRST_RETRY_DELAY_MS = 15_000;
-const MAX_RETRY_DELAY_MS = 30 * 60_000;
+const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 
 /** What this phone knows about an upload beyond the status in the item's record. */
 export type UploadAttempt =
@@ -106,7 +107,7 @@ export function createUploader({
       return;
     }
 
-    // From here on the record decides, so an item that a restored server lacks is sent again.
+    // The record's status now takes precedence, so an item that a restored server lacks is sent again.
     const confirmedIds = items
       .filter(item => item.status === 'uploaded' && attempts[item.id])
       .map(item => item.id);

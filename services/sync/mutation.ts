@@ -56,7 +56,7 @@ function applyMutation(
       break;
     case 'patch': {
       const id = getRecordId(mutation.type, mutation.record);
-      const merged = {
+      const mergedRecord = {
         ...mutation.record,
         ...records.get(id),
         ...mutation.changes,
@@ -64,7 +64,7 @@ function applyMutation(
       // Reusing the mutation's object keeps the record's identity between calls.
       records.set(
         id,
-        isEqual(merged, mutation.record) ? mutation.record : merged,
+        isEqual(mergedRecord, mutation.record) ? mutation.record : mergedRecord,
       );
       break;
     }

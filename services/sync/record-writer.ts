@@ -184,16 +184,16 @@ export function createRecordWriter({
     { type, recordId, record, changedFields }: SyncError,
     corrections?: object,
   ): string {
-    const corrected = { ...record, ...corrections };
+    const correctedRecord = { ...record, ...corrections };
     const current = getRecords(type).get(recordId);
     if (!current || isReplaceable(type)) {
       // The id of a deleted record has a tombstone, so it cannot be used again.
       const id = changedFields === null ? recordId : createUuid();
-      return getRecordId(type, saveRecord(type, { ...corrected, id }));
+      return getRecordId(type, saveRecord(type, { ...correctedRecord, id }));
     }
     patchRecords(type, [current], {
       ...pickFields(record, changedFields ?? Object.keys(record)),
-      ...pickChangedFields(record, corrected),
+      ...pickChangedFields(record, correctedRecord),
     });
     return recordId;
   }

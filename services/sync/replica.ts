@@ -126,7 +126,7 @@ export function openReplica({
         mutation.operation === 'patch' ? Object.keys(mutation.changes) : null;
       rejectedRecords.forEach((fields, recordId) => {
         const record = state.records[type].get(recordId);
-        // Nothing is lost with a record that the user has deleted.
+        // A record that the user has deleted needs no sync error.
         if (record) {
           syncErrorList.addSyncError({
             type,

@@ -43,7 +43,7 @@ export function createSyncEngine({
   }
 
   /** After a stop, the API client can hold another account's token and the replica can be erased. */
-  async function sendUnlessStopped<Result>(
+  async function sendRequestUnlessStopped<Result>(
     sendRequest: () => Promise<Result>,
   ): Promise<Result> {
     assertRunning();
@@ -61,7 +61,7 @@ export function createSyncEngine({
     ) {
       const request = createMutationRequest(mutation);
       try {
-        await sendUnlessStopped(() => apiClient.sendCommand(request));
+        await sendRequestUnlessStopped(() => apiClient.sendCommand(request));
       } catch (error) {
         if (isRejection(error)) {
           return { mutation, error };
@@ -75,7 +75,7 @@ export function createSyncEngine({
   async function pullChanges(): Promise<'complete' | 'newEpoch'> {
     const cursor = replica.getCursor();
     const path = `/v1/changes?sinceRevision=${cursor?.revision ?? 0}`;
-    const page = await sendUnlessStopped(() =>
+    const page = await sendRequestUnlessStopped(() =>
       apiClient.sendRequest({ method: 'GET', path }, changePageSchema),
     );
     if (page.epoch !== cursor?.epoch) {

@@ -26,19 +26,19 @@ function getStorageKey({ type, recordId }: SyncError): string {
 }
 
 /** A later edit of a rejected record fails as a consequence, so the first cause is kept. */
-function mergeSyncErrors(earlier: SyncError, later: SyncError): SyncError {
+function mergeSyncErrors(storedError: SyncError, later: SyncError): SyncError {
   if (later.changedFields === null) {
     return later;
   }
   return {
-    ...(earlier.changedFields === null ? earlier : later),
+    ...(storedError.changedFields === null ? storedError : later),
     record: {
-      ...earlier.record,
+      ...storedError.record,
       ...pickFields(later.record, later.changedFields),
     },
     changedFields:
-      earlier.changedFields &&
-      union(earlier.changedFields, later.changedFields),
+      storedError.changedFields &&
+      union(storedError.changedFields, later.changedFields),
   } as SyncError;
 }
 
@@ -59,10 +59,12 @@ export function openSyncErrorList(storage: LocalStorage) {
 
     addSyncError(syncError: SyncError): void {
       const key = getStorageKey(syncError);
-      const earlier = storage.readValue<SyncError>(key);
-      const merged = earlier ? mergeSyncErrors(earlier, syncError) : syncError;
-      storage.writeValue(key, merged);
-      syncErrors = [...omitSyncError(syncError), merged];
+      const storedError = storage.readValue<SyncError>(key);
+      const mergedError = storedError
+        ? mergeSyncErrors(storedError, syncError)
+        : syncError;
+      storage.writeValue(key, mergedError);
+      syncErrors = [...omitSyncError(syncError), mergedError];
     },
 
     removeSyncError(syncError: SyncError): void {

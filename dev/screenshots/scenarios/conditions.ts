@@ -1,8 +1,8 @@
 import {
   conditionsListSchema,
-  DAY_MS,
   type ConditionsSummary,
 } from '@sumbi/models/conditions';
+import { DAY_MS } from '@sumbi/models/time';
 import { maxBy, noop } from 'es-toolkit';
 import type { AppRoute } from '../../navigation-state';
 import type { Scenario, ScenarioContext } from '../scenario';
@@ -46,20 +46,20 @@ export const current: Scenario = async context => {
 };
 
 export const roughSea: Scenario = async context => {
-  const roughest = maxBy(
+  const roughestSummary = maxBy(
     await fetchSummaries(context),
     summary => summary.waveHeightM ?? 0,
   );
-  await openLoadedSpot(context, roughest?.spotId);
+  await openLoadedSpot(context, roughestSummary?.spotId);
   await context.captureScreen('conditions-rough');
   await captureForecast(context, 'conditions-rough-forecast');
 };
 
 export const inland: Scenario = async context => {
-  const lake = (await fetchSummaries(context)).find(
+  const inlandSummary = (await fetchSummaries(context)).find(
     summary => summary.waveHeightM === null,
   );
-  await openLoadedSpot(context, lake?.spotId);
+  await openLoadedSpot(context, inlandSummary?.spotId);
   await context.captureScreen('conditions-inland');
 };
 

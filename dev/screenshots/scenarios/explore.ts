@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@sumbi/models/conditions';
 import { createRegionAround, type MapRegion } from '@sumbi/models/map';
+import { HOUR_MS } from '@sumbi/models/time';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 /** The map follows a search after a debounce. */

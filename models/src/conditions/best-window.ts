@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
+import { MINUTES_PER_DAY } from '../time';
 import type { HourForecast, TimeWindow } from './conditions';
-import { MINUTES_PER_DAY } from './local-time';
 import { SCORE_BAND_RANGES } from './score';
 
 const SCORE_TOLERANCE = 4;

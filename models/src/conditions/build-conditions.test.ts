@@ -5,8 +5,8 @@ import {
   createSeries,
   NOW_MS,
 } from '../../../__tests__/support/weather-fixtures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { buildConditionsSummary } from './build-conditions';
-import { DAY_MS, HOUR_MS } from './local-time';
 import { getTideTrend } from './tides';
 
 function getSaturday(overrides = {}, site = {}) {
@@ -63,7 +63,7 @@ describe('current conditions', () => {
     (ageMin, expectedSource) => {
       const conditions = createConditions({
         modelScore: { score: 90, reason: 'gusts' },
-        fetchedAtMs: NOW_MS - ageMin * 60_000,
+        fetchedAtMs: NOW_MS - ageMin * MINUTE_MS,
       });
 
       expect(conditions.scoreSource).toBe(expectedSource);

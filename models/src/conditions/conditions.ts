@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HOUR_MS, MINUTES_PER_DAY } from './local-time';
+import { HOUR_MS, MINUTES_PER_DAY } from '../time';
 import { SCORE_REASONS, SCORE_SOURCES } from './score';
 import { WARNINGS } from './warnings';
 import { WEATHER_TYPES } from './weather-type';

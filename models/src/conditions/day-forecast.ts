@@ -1,4 +1,5 @@
 import { mean, sum } from 'es-toolkit';
+import { DAY_MS, HOUR_MS } from '../time';
 import { findBestWindow } from './best-window';
 import type {
   DayForecast,
@@ -7,7 +8,7 @@ import type {
   TimeWindow,
 } from './conditions';
 import type { LocalDay } from './local-days';
-import { DAY_MS, getZonedTime, HOUR_MS } from './local-time';
+import { getZonedTime } from './local-time';
 import { computeFormulaScore, type ScoreInputs } from './score';
 import { isDanger, listWarnings } from './warnings';
 import {
@@ -95,16 +96,23 @@ function getBestDaylightWindow(
   if (warnings.some(isDanger)) {
     return null;
   }
-  const best = findBestWindow(
+  const unclampedWindow = findBestWindow(
     day.daylightHours
       .filter(hour => hour.timeMs + HOUR_MS > nowMs)
       .map(hour => buildHourForecast(hour, day)),
   );
   const daylight = getDaylight(day);
-  if (!best || !daylight || daylight.endMinute <= best.startMinute) {
-    return best;
+  if (
+    !unclampedWindow ||
+    !daylight ||
+    daylight.endMinute <= unclampedWindow.startMinute
+  ) {
+    return unclampedWindow;
   }
-  return { ...best, endMinute: Math.min(best.endMinute, daylight.endMinute) };
+  return {
+    ...unclampedWindow,
+    endMinute: Math.min(unclampedWindow.endMinute, daylight.endMinute),
+  };
 }
 
 /** Adds the hours and the secondary values of `day` to its `summary`. */

@@ -9,3 +9,4 @@ export * from './view';
 export * from './warnings';
 export * from './weather-series';
 export * from './weather-type';
+export { DAY_MS } from '../time';

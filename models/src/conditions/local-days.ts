@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
+import { DAY_MS, HOUR_MS } from '../time';
 import { FORECAST_DAY_COUNT } from './conditions';
-import { DAY_MS, getZonedTime, HOUR_MS } from './local-time';
+import { getZonedTime } from './local-time';
 import type { SunTimes, WeatherHour, WeatherSeries } from './weather-series';
 
 /** The part of a series that falls on one local date: 23 to 25 hours. */
@@ -20,16 +21,16 @@ export function listLocalDays(
   timeZone: string,
   nowMs: number,
 ): LocalDay[] {
-  const getDate = (timeMs: number) => getZonedTime(timeMs, timeZone).date;
-  const today = getDate(nowMs);
+  const getLocalDate = (timeMs: number) => getZonedTime(timeMs, timeZone).date;
+  const today = getLocalDate(nowMs);
   const hoursByDate = groupBy(
     series.hours.filter(hour => hour.timeMs > nowMs - DAY_MS - HOUR_MS),
-    hour => getDate(hour.timeMs),
+    hour => getLocalDate(hour.timeMs),
   );
   // Solar noon identifies the date, because a summer sunset can follow midnight.
   const sunTimesByDate = new Map(
     series.sunTimes.map(sunTimes => [
-      getDate((sunTimes.sunriseMs + sunTimes.sunsetMs) / 2),
+      getLocalDate((sunTimes.sunriseMs + sunTimes.sunsetMs) / 2),
       sunTimes,
     ]),
   );

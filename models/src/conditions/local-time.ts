@@ -1,9 +1,5 @@
 import { memoize } from 'es-toolkit';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-export const MINUTES_PER_DAY = 24 * 60;
+import { DAY_MS, getDate, MINUTE_MS, MINUTES_PER_DAY } from '../time';
 
 /** A wall-clock time at a spot. */
 export interface LocalTime {
@@ -29,9 +25,9 @@ export function getUtcOffsetMin(timeMs: number, timeZone: string): number {
   return Math.round((wallClockMs - timeMs) / MINUTE_MS);
 }
 
-// Every spot asks for the same few days, and toISOString is slow without a JIT compiler.
+// Every spot formats the same few days, and toISOString is slow without a JIT compiler.
 const formatEpochDay = memoize((epochDay: number) =>
-  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+  getDate(new Date(epochDay * DAY_MS).toISOString()),
 );
 
 export function getLocalTime(timeMs: number, utcOffsetMin: number): LocalTime {

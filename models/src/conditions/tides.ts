@@ -1,7 +1,8 @@
 import { round } from 'es-toolkit';
+import { HOUR_MS, MINUTES_PER_DAY } from '../time';
 import type { DayTide, TideStation } from './conditions';
 import type { LocalDay } from './local-days';
-import { getZonedTime, HOUR_MS, MINUTES_PER_DAY } from './local-time';
+import { getZonedTime } from './local-time';
 import type { WeatherSeries } from './weather-series';
 
 interface TideLevel {

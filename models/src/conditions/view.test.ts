@@ -4,9 +4,9 @@ import {
   createSeries,
   NOW_MS,
 } from '../../../__tests__/support/weather-fixtures';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { conditionsSummarySchema } from './conditions';
 import { getDetailedView } from './detailed-view';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './local-time';
 import { getConditionsView, getScoreStatus } from './view';
 
 describe('getScoreStatus', () => {

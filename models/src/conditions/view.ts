@@ -1,5 +1,6 @@
+import { HOUR_MS } from '../time';
 import type { ConditionsSummary } from './conditions';
-import { getLocalTime, HOUR_MS } from './local-time';
+import { getLocalTime } from './local-time';
 import { getScoreBand, type ScoreBand } from './score';
 import { isDanger, type Warning } from './warnings';
 

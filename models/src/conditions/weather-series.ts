@@ -1,5 +1,5 @@
 import { isNotNil, round, sum } from 'es-toolkit';
-import { HOUR_MS } from './local-time';
+import { HOUR_MS } from '../time';
 import { getWeatherType } from './weather-type';
 
 export interface AtmosphereValues {

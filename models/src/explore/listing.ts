@@ -2,6 +2,7 @@ import { shiftMonthsForLatitude, type Spot } from '../catalog';
 import { getLocalTime, type ConditionsView } from '../conditions';
 import { getDistanceKm, type Position } from '../geo';
 import type { Rating } from '../reviews';
+import { getMonth } from '../time';
 
 const SOLAR_MINUTES_PER_DEGREE = 4;
 
@@ -23,11 +24,6 @@ export interface ListingSources {
   nowMs: number;
 }
 
-/** Returns the month, 1 to 12, of a YYYY-MM-DD date. */
-export function getMonthOfDate(date: string): number {
-  return Number(date.slice(5, 7));
-}
-
 export function createSpotListings(
   spots: readonly Spot[],
   { conditionsBySpotId, ratingsBySpotId, origin, nowMs }: ListingSources,
@@ -43,7 +39,7 @@ export function createSpotListings(
       conditions,
       rating: ratingsBySpotId?.get(spot.id) ?? null,
       distanceKm: origin ? getDistanceKm(origin, spot) : null,
-      localMonth: getMonthOfDate(getLocalTime(nowMs, utcOffsetMin).date),
+      localMonth: getMonth(getLocalTime(nowMs, utcOffsetMin).date),
     };
   });
 }

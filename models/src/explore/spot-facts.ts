@@ -40,7 +40,7 @@ export function findNearbySpots(origin: Spot, spots: readonly Spot[]): Spot[] {
     .map(({ spot }) => spot);
 }
 
-function addMonths(month: number, offset: number): number {
+function shiftMonthNumber(month: number, offset: number): number {
   return ((month + offset + 11) % 12) + 1;
 }
 
@@ -51,11 +51,11 @@ export function isWholeYear(months: readonly number[]): boolean {
 /** Groups consecutive months. A whole year has no first month and gives no range. */
 export function listMonthRanges(months: readonly number[]): MonthRange[] {
   return months
-    .filter(month => !months.includes(addMonths(month, -1)))
+    .filter(month => !months.includes(shiftMonthNumber(month, -1)))
     .map(firstMonth => {
       let lastMonth = firstMonth;
-      while (months.includes(addMonths(lastMonth, 1))) {
-        lastMonth = addMonths(lastMonth, 1);
+      while (months.includes(shiftMonthNumber(lastMonth, 1))) {
+        lastMonth = shiftMonthNumber(lastMonth, 1);
       }
       return { firstMonth, lastMonth };
     });

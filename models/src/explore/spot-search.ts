@@ -153,7 +153,7 @@ function matchWords(index: SpotSearchIndex, words: string[]): SpotMatches {
   };
   addSpeciesMatches(matches, index, { speciesQuery: query });
   for (const search of listCombinedSearches(words)) {
-    // "manta maldives" means more than Manta Point, but "manta point" does not.
+    // "manta maldives" also matches by species and location; "manta point" matches only by text.
     if (
       matches.ranksBySpot.size === 0 ||
       index.spotsByLocationName.has(normalizePhrase(search.locationQuery))

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import Papa from 'papaparse';
 import { SUMBI_HEADERS } from '../import/csv/headers';
 import { escapeSpreadsheetText } from '../import/csv/spreadsheet-text';
-import { getDate } from '../logbook';
+import { getDate } from '../time';
 import { DIVES_PER_CHUNK, type ExportedDive } from './exported-dive';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */

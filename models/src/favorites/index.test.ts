@@ -6,15 +6,15 @@ const FAVORITES = [
   { spotId: 'newer', createdAt: '2026-03-02T00:00:00.000Z' },
 ];
 
-function listSpotIds(catalogIds) {
+function listFavoriteSpotIds(catalogIds) {
   const spotsById = new Map(catalogIds.map(id => [id, { id }]));
   return listFavoriteSpots(FAVORITES, spotsById).map(spot => spot.id);
 }
 
 test('the most recently added favorite is first', () => {
-  expect(listSpotIds(['older', 'newer'])).toEqual(['newer', 'older']);
+  expect(listFavoriteSpotIds(['older', 'newer'])).toEqual(['newer', 'older']);
 });
 
 test('a spot that was withdrawn from the catalogue is omitted', () => {
-  expect(listSpotIds(['older'])).toEqual(['older']);
+  expect(listFavoriteSpotIds(['older'])).toEqual(['older']);
 });

@@ -30,7 +30,7 @@ export function getHemisphere(lat: number): Hemisphere {
 }
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceKm(from: Position, to: Position): number {

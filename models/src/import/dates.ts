@@ -1,4 +1,4 @@
-import { addMinutes } from '../logbook';
+import { addMinutes, MINUTES_PER_DAY } from '../time';
 
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -12,7 +12,6 @@ export interface ParsedDate {
   timeText: string;
 }
 
-const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_HALF_DAY = 12 * 60;
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(

@@ -11,7 +11,7 @@ import {
   type DiveLog,
 } from '../records';
 import { ImportFileError } from './file-error';
-import { mapInSteps, type Task } from './task';
+import { mapItemsInBatches, type Task } from './task';
 
 /** Bounds the memory of a file with very short entries. It allows for duplicates and unreadable rows. */
 const MAX_ENTRY_COUNT = 10 * MAX_RECORD_COUNT;
@@ -177,11 +177,14 @@ function validateEntry(entry: DiveEntry): ParsedLogbook {
       ? truncateText(String(fields[field]), MAX_TEXT_LENGTHS[field] ?? 0)
       : undefined,
   ]);
-  const corrected = validateEntry({
+  const correctedResult = validateEntry({
     ...entry,
     fields: { ...fields, ...Object.fromEntries(corrections) },
   });
-  return { dives: corrected.dives, errors: [...errors, ...corrected.errors] };
+  return {
+    dives: correctedResult.dives,
+    errors: [...errors, ...correctedResult.errors],
+  };
 }
 
 export function* validateEntries(
@@ -190,7 +193,7 @@ export function* validateEntries(
   if (entries.length === 0) {
     throw new ImportFileError('noDives', 'The file contains no dives.');
   }
-  const results = yield* mapInSteps(entries, entry =>
+  const results = yield* mapItemsInBatches(entries, entry =>
     'fields' in entry ? validateEntry(entry) : { dives: [], errors: [entry] },
   );
   return {

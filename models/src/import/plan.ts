@@ -1,11 +1,11 @@
 import { groupBy, range, sortBy } from 'es-toolkit';
-import { convertToUtcDate } from '../logbook';
 import {
   isFutureDateTime,
   MAX_RECORD_COUNT,
   type DiveLog,
   type MySpot,
 } from '../records';
+import { convertToUtcDate, MINUTE_MS } from '../time';
 import type {
   DiveFields,
   EntryError,
@@ -14,7 +14,7 @@ import type {
 } from './entry';
 import { ImportFileError } from './file-error';
 import { createSiteMatcher, type SiteContext } from './site-matcher';
-import { mapInSteps, type Task } from './task';
+import { mapItemsInBatches, type Task } from './task';
 
 // Programs round the values of one dive differently, and disagree on when it ends.
 const START_TOLERANCE_MIN = 2;
@@ -40,7 +40,7 @@ export interface ImportPlan {
 }
 
 function getStartMinute({ dateTime }: DiveFields): number {
-  return convertToUtcDate(dateTime).getTime() / 60_000;
+  return convertToUtcDate(dateTime).getTime() / MINUTE_MS;
 }
 
 function createDuplicateFinder(savedLogs: readonly DiveLog[]) {
@@ -87,7 +87,7 @@ export function* planImport(
   const duplicates: PlannedDive[] = [];
   const errors = [...logbook.errors];
 
-  yield* mapInSteps(logbook.dives, dive => {
+  yield* mapItemsInBatches(logbook.dives, dive => {
     const { row, fields, identity } = dive;
     const savedLog = findDuplicate(fields);
     if (savedLog) {

@@ -1,16 +1,16 @@
 /** A long computation that yields its progress, from 0 to 1, wherever its caller can pause it. */
 export type Task<Result> = Generator<number, Result, void>;
 
-const ITEMS_PER_STEP = 100;
+const ITEMS_PER_BATCH = 100;
 
-export function* mapInSteps<Item, Result>(
+export function* mapItemsInBatches<Item, Result>(
   items: readonly Item[],
   convertItem: (item: Item) => Result,
 ): Task<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
     results.push(convertItem(item));
-    if (results.length % ITEMS_PER_STEP === 0) {
+    if (results.length % ITEMS_PER_BATCH === 0) {
       yield results.length / items.length;
     }
   }

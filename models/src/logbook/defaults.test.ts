@@ -58,11 +58,11 @@ test('the equipment is that of the previous dive', () => {
 });
 
 test('a second dive of the day takes the spot and buddy of the first', () => {
-  const shared = { spotId: 'kr-munseom', buddy: 'Guide' };
+  const sharedFields = { spotId: 'kr-munseom', buddy: 'Guide' };
 
   expect(
-    createDefaults([{ ...shared, dateTime: '2026-03-10T09:00' }]),
-  ).toMatchObject(shared);
+    createDefaults([{ ...sharedFields, dateTime: '2026-03-10T09:00' }]),
+  ).toMatchObject(sharedFields);
 });
 
 test.each(['waterTempC', 'visibilityM'])(

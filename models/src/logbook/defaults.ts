@@ -2,6 +2,7 @@ import { isEqual, pick, uniqBy } from 'es-toolkit';
 import type { Activity } from '../catalog';
 import type { Language } from '../language';
 import { getWallClockDateTime, type DiveLog } from '../records';
+import { addMinutes, getDate, MINUTE_MS } from '../time';
 import {
   createLogDraft,
   isSavedLog,
@@ -11,19 +12,14 @@ import {
 } from './form';
 import type { NumberedDive } from './numbering';
 import { createLogSpot, type DiveSpot } from './spots';
-import {
-  addMinutes,
-  getDate,
-  getDeviceDateTime,
-  getEndDateTime,
-} from './timing';
+import { getDeviceDateTime, getEndDateTime } from './timing';
 
-/** A diver who logs straight after surfacing started about this long ago. */
+/** The assumed time from the start of a dive to the creation of its log. */
 const DEFAULT_ELAPSED_MIN = 60;
 const DEFAULT_SURFACE_INTERVAL_MIN = 60;
 /** Logs that are entered within this time of each other form a series. */
-const SERIES_TIMEOUT_MS = 15 * 60_000;
-/** An older dive that was saved moments ago more likely comes from an import. */
+const SERIES_TIMEOUT_MS = 15 * MINUTE_MS;
+/** A recently saved dive that is older than this more likely comes from an import. */
 const MAX_SERIES_AGE_MIN = 7 * 24 * 60;
 const SUGGESTION_DIVE_COUNT = 100;
 const SUGGESTION_COUNT = 5;

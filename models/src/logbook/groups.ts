@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import type { DiveLog } from '../records';
+import { getYear, getYearMonth } from '../time';
 import { getBuddyKey, listBuddyNames } from './buddies';
 import type { NumberedDive } from './numbering';
-import { getYear, getYearMonth } from './timing';
 
 export const DIVE_GROUPINGS = ['year', 'country', 'spot', 'buddy'] as const;
 export type DiveGrouping = (typeof DIVE_GROUPINGS)[number];

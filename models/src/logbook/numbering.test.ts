@@ -17,10 +17,10 @@ test('dives are numbered in date order, whatever the order of entry', () => {
 });
 
 test('equal times order by creation time', () => {
-  const earlier = createDiveLog({ createdAt: '2026-03-01T12:00:00.000Z' });
-  const later = createDiveLog({ createdAt: '2026-03-01T12:00:01.000Z' });
+  const earlierLog = createDiveLog({ createdAt: '2026-03-01T12:00:00.000Z' });
+  const laterLog = createDiveLog({ createdAt: '2026-03-01T12:00:01.000Z' });
 
-  expect(numberDives([later, earlier], 0)[0]?.log).toBe(earlier);
+  expect(numberDives([laterLog, earlierLog], 0)[0]?.log).toBe(earlierLog);
 });
 
 test('equal times and creation times order by id', () => {

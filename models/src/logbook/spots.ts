@@ -67,11 +67,11 @@ export function suggestSpots({
   const nearby = origin
     ? listNearbySpots(difference(spots, recent), origin)
     : [];
-  const suggested = [...recent, ...nearby];
+  const suggestedSpots = [...recent, ...nearby];
   return {
     recent,
     nearby,
-    mine: difference<DiveSpot>(mySpots, suggested),
-    catalog: difference<DiveSpot>(catalogSpots, suggested),
+    mine: difference<DiveSpot>(mySpots, suggestedSpots),
+    catalog: difference<DiveSpot>(catalogSpots, suggestedSpots),
   };
 }

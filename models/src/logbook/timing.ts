@@ -1,34 +1,16 @@
 import { getWallClockDateTime, type DiveLog } from '../records';
+import {
+  addMinutes,
+  convertToDateTime,
+  convertToUtcDate,
+  MINUTE_MS,
+} from '../time';
 import type { NumberedDive } from './numbering';
 
-const MS_PER_MINUTE = 60_000;
 /** After a day on the surface, a dive no longer counts as repetitive. */
 const MAX_SURFACE_INTERVAL_MIN = 24 * 60;
 
 type TimedDive = Pick<DiveLog, 'dateTime' | 'durationMin'>;
-
-/** Returns the instant whose UTC fields equal the wall-clock `dateTime`, so that no time zone shifts it. */
-export function convertToUtcDate(dateTime: string): Date {
-  return new Date(`${dateTime}Z`);
-}
-
-/** The inverse of `convertToUtcDate`. */
-export function convertToDateTime(utcDate: Date): string {
-  return utcDate.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length);
-}
-
-export function addMinutes(dateTime: string, minuteCount: number): string {
-  const timeMs = convertToUtcDate(dateTime).getTime();
-  return convertToDateTime(new Date(timeMs + minuteCount * MS_PER_MINUTE));
-}
-
-export const getYear = (dateTime: string) => dateTime.slice(0, 'YYYY'.length);
-
-export const getYearMonth = (dateTime: string) =>
-  dateTime.slice(0, 'YYYY-MM'.length);
-
-export const getDate = (dateTime: string) =>
-  dateTime.slice(0, 'YYYY-MM-DD'.length);
 
 export function getEndDateTime({ dateTime, durationMin }: TimedDive): string {
   return addMinutes(dateTime, durationMin);
@@ -53,7 +35,7 @@ export function getSurfaceIntervalMin(
   const intervalMin =
     (convertToUtcDate(dive.log.dateTime).getTime() -
       convertToUtcDate(getEndDateTime(previousDive.log)).getTime()) /
-    MS_PER_MINUTE;
+    MINUTE_MS;
   return intervalMin > 0 && intervalMin <= MAX_SURFACE_INTERVAL_MIN
     ? intervalMin
     : null;

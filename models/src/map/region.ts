@@ -43,10 +43,10 @@ export function createRegionAround(
 
 /** The shortest arc that contains all longitudes is the complement of the widest gap between them. */
 function getLongitudeArc(positions: readonly Position[]) {
-  const lons = positions.map(({ lon }) => lon).sort((a, b) => a - b);
-  const gaps = lons.map((lon, index) => ({
+  const longitudes = positions.map(({ lon }) => lon).sort((a, b) => a - b);
+  const gaps = longitudes.map((lon, index) => ({
     endLon: lon,
-    span: lon - (lons[index - 1] ?? lons.at(-1)! - 360),
+    span: lon - (longitudes[index - 1] ?? longitudes.at(-1)! - 360),
   }));
   const widestGap = maxBy(gaps, gap => gap.span)!;
   return { west: widestGap.endLon, lonSpan: 360 - widestGap.span };
@@ -57,9 +57,9 @@ export function getBoundingRegion(
   positions: readonly Position[],
   minLonDelta: number,
 ): MapRegion {
-  const lats = positions.map(({ lat }) => lat);
-  const south = Math.min(...lats);
-  const latSpan = Math.max(...lats) - south;
+  const latitudes = positions.map(({ lat }) => lat);
+  const south = Math.min(...latitudes);
+  const latSpan = Math.max(...latitudes) - south;
   const { west, lonSpan } = getLongitudeArc(positions);
   return {
     lat: south + latSpan / 2,

@@ -1,18 +1,13 @@
 import { range } from 'es-toolkit';
 import {
-  DAY_MS,
   FORECAST_DAY_COUNT,
   getLocalTime,
   isDanger,
   type DaySummary,
   type ScoreReason,
 } from '../conditions';
-import {
-  compareDistances,
-  compareRatings,
-  getMonthOfDate,
-  type SpotListing,
-} from '../explore';
+import { compareDistances, compareRatings, type SpotListing } from '../explore';
+import { DAY_MS, getMonth } from '../time';
 
 export const NEARBY_RADIUS_KM = 500;
 const MAX_RECOMMENDATION_COUNT = 10;
@@ -50,7 +45,7 @@ function listCandidates(
   day?: DaySummary,
 ): Recommendation[] {
   const values = day ?? listing.conditions;
-  const month = day ? getMonthOfDate(day.date) : listing.localMonth;
+  const month = day ? getMonth(day.date) : listing.localMonth;
   if (
     values === null ||
     values.score === null ||

@@ -7,7 +7,7 @@ import {
 } from '../explore';
 import { getHemisphere, type Hemisphere } from '../geo';
 
-/** Spots that are good all year come last, because this month is nothing special there. */
+/** Spots that are good all year come last, because `month` is not a peak season there. */
 function compareSeasonalSpots(a: SpotListing, b: SpotListing): number {
   const aMonths = a.spot.bestMonthsNorth;
   const bMonths = b.spot.bestMonthsNorth;

@@ -1,11 +1,10 @@
 import { memoize } from 'es-toolkit';
 import { z } from 'zod';
+import { convertToDateTime, HOUR_MS } from '../time';
 
-const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 const EARLIEST_DATE_TIME = '1900-01-01T00:00';
 const MIN_UTC_OFFSET_H = -12;
 const MAX_UTC_OFFSET_H = 14;
-const MS_PER_HOUR = 3_600_000;
 
 /** The wall-clock time at the spot, such as "2026-03-01T00:30". String order is time order. */
 export const diveDateTimeSchema = z.iso
@@ -16,12 +15,10 @@ export const diveDateTimeSchema = z.iso
   );
 
 function getDateTimeAtOffset(time: Date, utcOffsetH: number): string {
-  return new Date(time.getTime() + utcOffsetH * MS_PER_HOUR)
-    .toISOString()
-    .slice(0, MINUTE_PRECISION_LENGTH);
+  return convertToDateTime(new Date(time.getTime() + utcOffsetH * HOUR_MS));
 }
 
-/** Memoised because constructing a format is slow on Android's Hermes. */
+/** Memoized because constructing a format is slow on Android's Hermes. */
 const getWallClockFormat = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
@@ -53,7 +50,7 @@ export function isFutureDateTime(
   if (timeZone === undefined) {
     return dateTime > getDateTimeAtOffset(now, MAX_UTC_OFFSET_H);
   }
-  // The first comparison spares an import thousands of slow Intl calls.
+  // The first comparison avoids thousands of slow Intl calls in an import.
   return (
     dateTime > getDateTimeAtOffset(now, MIN_UTC_OFFSET_H) &&
     dateTime > getWallClockDateTime(now, timeZone)

@@ -1,12 +1,8 @@
 import { countBy, range } from 'es-toolkit';
-import { getYear, getYearMonth, type NumberedDive } from '../logbook';
+import { type NumberedDive } from '../logbook';
+import { getMonth, getYear, getYearMonth } from '../time';
 
 const MONTHS_PER_YEAR = 12;
-
-/** Returns the month, 1 to 12, of a string that starts with YYYY-MM. */
-function getMonth(dateTime: string): number {
-  return Number(dateTime.slice(5, 7));
-}
 
 function addMonths(yearMonth: string, monthCount: number): string {
   const date = new Date(`${yearMonth}-01`);

@@ -1,6 +1,7 @@
 import { compact, maxBy, meanBy, minBy, uniq } from 'es-toolkit';
 import { ACTIVITIES, type Activity } from '../catalog';
-import { getDate, getYear, type NumberedDive } from '../logbook';
+import { type NumberedDive } from '../logbook';
+import { getDate, getYear } from '../time';
 
 /** Null selects every year or activity. */
 export interface StatsFilter {

@@ -17,19 +17,21 @@ function createDives(logs) {
 }
 
 /** Creates one dive for each of `values`, with only `field` set. */
-function createDivesWith(field, values) {
+function createDivesWithField(field, values) {
   return createDives(values.map(value => ({ [field]: value })));
 }
 
 describe('totals', () => {
   test('a dive without a country adds no country', () => {
     expect(
-      countCountries(createDivesWith('countryCode', ['KR', null, 'KR', 'JP'])),
+      countCountries(
+        createDivesWithField('countryCode', ['KR', null, 'KR', 'JP']),
+      ),
     ).toBe(2);
   });
 
   test('two dives on one date are one dive day', () => {
-    const dives = createDivesWith('dateTime', [
+    const dives = createDivesWithField('dateTime', [
       '2026-03-01T00:30',
       '2026-03-01T23:30',
     ]);
@@ -39,26 +41,27 @@ describe('totals', () => {
 
   test('the average dive time is in whole minutes', () => {
     expect(
-      computeAverages(createDivesWith('durationMin', [40, 45])).durationMin,
+      computeAverages(createDivesWithField('durationMin', [40, 45]))
+        .durationMin,
     ).toBe(43);
   });
 });
 
 describe('records', () => {
   test('0 °C is the coldest temperature, and a missing one is ignored', () => {
-    const dives = createDivesWith('waterTempC', [null, 12, 0]);
+    const dives = createDivesWithField('waterTempC', [null, 12, 0]);
 
     expect(findRecordDives(dives).coldest.diveNumber).toBe(3);
   });
 
   test('there is no coldest dive without a temperature', () => {
     expect(
-      findRecordDives(createDivesWith('waterTempC', [null])).coldest,
+      findRecordDives(createDivesWithField('waterTempC', [null])).coldest,
     ).toBeUndefined();
   });
 
   test('the earlier of two equal dives holds the record', () => {
-    const dives = createDivesWith('durationMin', [40, 60, 60]);
+    const dives = createDivesWithField('durationMin', [40, 60, 60]);
 
     expect(findRecordDives(dives).longest.diveNumber).toBe(2);
   });
@@ -95,7 +98,7 @@ describe('filters', () => {
 });
 
 describe('dive counts', () => {
-  const dives = createDivesWith('dateTime', [
+  const dives = createDivesWithField('dateTime', [
     '2024-03-31T23:30',
     '2026-03-01T00:30',
   ]);
@@ -144,7 +147,7 @@ describe('depth distribution', () => {
     '%d m in %s units is in the bin from %d to %s',
     (depthM, units, minDepth, maxDepth) => {
       const bins = countDivesByDepth(
-        createDivesWith('maxDepthM', [depthM]),
+        createDivesWithField('maxDepthM', [depthM]),
         units,
       );
 
@@ -154,7 +157,7 @@ describe('depth distribution', () => {
 
   test('empty bins above the deepest dive are kept', () => {
     const bins = countDivesByDepth(
-      createDivesWith('maxDepthM', [7, 18, 19]),
+      createDivesWithField('maxDepthM', [7, 18, 19]),
       'metric',
     );
 

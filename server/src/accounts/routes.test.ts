@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@sumbi/models/time';
 import { countBy, range } from 'es-toolkit';
 import request from 'supertest';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -7,9 +8,6 @@ import {
   createPhotoInput,
 } from '../../../__tests__/support/records';
 import { startTestServer } from '../../../__tests__/support/test-server';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let server;
 beforeAll(async () => {
@@ -35,7 +33,7 @@ function corruptCode({ email, code }) {
   return { email, code: code === '000000' ? '000001' : '000000' };
 }
 
-function sendConcurrently(requestCount, sendRequest) {
+function sendConcurrentRequests(requestCount, sendRequest) {
   return Promise.all(range(requestCount).map(sendRequest));
 }
 
@@ -84,7 +82,9 @@ describe('a sign-in code', () => {
 
   it('works once under concurrent requests', async () => {
     const credentials = await fetchCredentials();
-    const responses = await sendConcurrently(5, () => verifyCode(credentials));
+    const responses = await sendConcurrentRequests(5, () =>
+      verifyCode(credentials),
+    );
     expect(countBy(responses, ({ status }) => status)).toEqual({
       201: 1,
       422: 4,
@@ -98,7 +98,7 @@ describe('a sign-in code', () => {
     'after %d incorrect attempts gets status %d',
     async (attemptCount, expectedStatus) => {
       const credentials = await fetchCredentials();
-      await sendConcurrently(attemptCount, () =>
+      await sendConcurrentRequests(attemptCount, () =>
         verifyCode(corruptCode(credentials)),
       );
       await verifyCode(credentials).expect(expectedStatus);
@@ -107,7 +107,9 @@ describe('a sign-in code', () => {
 
   it('is compared with only 5 of 20 concurrent attempts', async () => {
     const credentials = corruptCode(await fetchCredentials());
-    const responses = await sendConcurrently(20, () => verifyCode(credentials));
+    const responses = await sendConcurrentRequests(20, () =>
+      verifyCode(credentials),
+    );
     expect(countBy(responses, ({ body }) => body.error.fields.code)).toEqual({
       incorrectCode: 5,
       expiredCode: 15,

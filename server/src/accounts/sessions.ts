@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@sumbi/models/time';
 import type { Request } from 'express';
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';
@@ -6,8 +7,8 @@ import type { Queryable } from '../database';
 import { ApiError } from '../http/api-error';
 
 const TOKEN_BYTE_COUNT = 32;
-const SESSION_LIFETIME_MS = 180 * 24 * 3_600_000;
-// Spares the consecutive requests of one sync a write each.
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
+// Avoids a database write for each consecutive request of one sync.
 const MIN_RENEWAL_INTERVAL_MS = 60_000;
 
 function hashToken(token: string): Buffer {

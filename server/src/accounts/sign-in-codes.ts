@@ -10,6 +10,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@sumbi/models/accounts';
 import type { Language } from '@sumbi/models/language';
+import { MINUTE_MS } from '@sumbi/models/time';
 import type { Pool } from 'pg';
 import type { Queryable } from '../database';
 import { ApiError } from '../http/api-error';
@@ -48,7 +49,7 @@ export async function saveSignInCode(
 ): Promise<void> {
   const salt = randomBytes(SALT_BYTE_COUNT);
   const expiresAt = new Date(
-    now.getTime() + SIGN_IN_CODE_LIFETIME_MIN * 60_000,
+    now.getTime() + SIGN_IN_CODE_LIFETIME_MIN * MINUTE_MS,
   );
   await database.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [
     now,

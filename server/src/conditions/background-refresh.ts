@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Spot } from '@sumbi/models/catalog';
-import {
-  DAY_MS,
-  FORECAST_DAY_COUNT,
-  MINUTE_MS,
-} from '@sumbi/models/conditions';
+import { FORECAST_DAY_COUNT } from '@sumbi/models/conditions';
+import { DAY_MS, MINUTE_MS } from '@sumbi/models/time';
 import { chunk, noop, sortBy } from 'es-toolkit';
 import { createBackgroundLoop } from '../background-loop';
 import { createCatalogCache } from '../catalog/catalog-cache';

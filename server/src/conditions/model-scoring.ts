@@ -7,7 +7,7 @@ import type { FetchedWeather } from './weather-fetcher';
 const SCORING_TIMEOUT_MS = 30_000;
 
 /**
- * Creates a job that asks the scorer and stores its answer. The job never rejects:
+ * Creates a job that calls the scorer and stores its answer. The job never rejects:
  * without a stored answer, the formula applies. It does not retain the series, so
  * a queue of jobs stays small.
  */

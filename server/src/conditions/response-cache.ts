@@ -1,9 +1,6 @@
 import type { Spot } from '@sumbi/models/catalog';
-import {
-  HOUR_MS,
-  MINUTE_MS,
-  type ConditionsList,
-} from '@sumbi/models/conditions';
+import { type ConditionsList } from '@sumbi/models/conditions';
+import { HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import { chunk, compact } from 'es-toolkit';
 import type { Pool } from 'pg';
 import type { CatalogCache } from '../catalog/catalog-cache';

@@ -1,4 +1,5 @@
-import { conditionsSchema, HOUR_MS, MINUTE_MS } from '@sumbi/models/conditions';
+import { conditionsSchema } from '@sumbi/models/conditions';
+import { HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import { noop, range } from 'es-toolkit';
 import request from 'supertest';
 import { describe, expect, it, vi } from 'vitest';

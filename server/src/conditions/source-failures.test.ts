@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import { noop } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { createConditionsFixture } from '../../../__tests__/support/conditions-server';

@@ -84,7 +84,7 @@ export function createWeatherFetcher({
     return results;
   }
 
-  async function claimAndFetch(
+  async function claimAndFetchSites(
     sites: ConditionsSite[],
     trigger: FetchTrigger,
     signal: AbortSignal,
@@ -117,7 +117,7 @@ export function createWeatherFetcher({
       trigger: FetchTrigger,
     ): Promise<FetchedWeather[]> {
       const results = await tasks.runTask(FETCH_TIMEOUT_MS, signal =>
-        claimAndFetch(sites, trigger, signal),
+        claimAndFetchSites(sites, trigger, signal),
       );
       return results ?? [];
     },

@@ -13,9 +13,9 @@ test('close lets a request in progress finish', async () => {
   const pendingResponse = fetch(`http://127.0.0.1:${server.port}`);
   const [serverResponse] = await once(requests, 'request');
 
-  const closing = server.close();
+  const closePromise = server.close();
   serverResponse.end('complete');
-  await closing;
+  await closePromise;
 
   expect(await (await pendingResponse).text()).toBe('complete');
 });

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 
 // Node's default of 5 minutes is too short for a video upload on a slow connection.
-const REQUEST_TIMEOUT_MS = 60 * 60_000;
-const SOCKET_IDLE_TIMEOUT_MS = 2 * 60_000;
+const REQUEST_TIMEOUT_MS = HOUR_MS;
+const SOCKET_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 // Above the 60 s of common proxies, which respond 502 if they reuse a connection as it closes.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { HOUR_MS } from '@sumbi/models/time';
 import { compact } from 'es-toolkit';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createMediaItem } from '../../../__tests__/support/media-server';
@@ -8,8 +9,6 @@ import { PHOTO_CONTENT } from '../../../__tests__/support/test-media';
 import { startTestServer } from '../../../__tests__/support/test-server';
 import { createMediaCleaner } from './cleaner';
 import { getFileKeys } from './media-store';
-
-const THREE_HOURS_MS = 3 * 60 * 60_000;
 
 const server = await startTestServer();
 const { mediaStore, clock } = server;
@@ -52,7 +51,7 @@ test('files are removed if their item is deleted during the upload', async () =>
   await removeUnusedFiles();
   await once(upload.end(), 'response');
 
-  clock.advanceTime(THREE_HOURS_MS);
+  clock.advanceTime(3 * HOUR_MS);
   await removeUnusedFiles();
 
   expect(await countStoredFiles(photo)).toBe(0);
@@ -64,7 +63,7 @@ test('a deletion that the store failed is repeated', async () => {
   vi.spyOn(mediaStore, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
   await expect(removeUnusedFiles()).rejects.toThrow('EIO');
 
-  clock.advanceTime(THREE_HOURS_MS);
+  clock.advanceTime(3 * HOUR_MS);
   await removeUnusedFiles();
 
   expect(await countStoredFiles(photo)).toBe(0);
@@ -81,7 +80,7 @@ test('the partial file of a crashed server is removed', async () => {
   expect(await readdir(mediaStore.stagingDirectory)).toEqual([]);
 });
 
-test('an upload in progress is not disturbed', async () => {
+test('the staged file of an upload in progress is kept', async () => {
   const photo = await createMediaItem(server);
   const upload = await photo.startUpload(PHOTO_CONTENT);
 

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createBackgroundLoop } from '../background-loop';
@@ -12,9 +13,9 @@ import { removeStagedFiles } from './staging';
 
 const CYCLE_INTERVAL_MS = 5000;
 /** Longer than the HTTP server's idle timeout, so that no instance is still writing such a file. */
-const MAX_STAGED_FILE_AGE_MS = 5 * 60_000;
+const MAX_STAGED_FILE_AGE_MS = 5 * MINUTE_MS;
 /** Longer than the HTTP server's request timeout, so that no upload of the item is still running. */
-const DELETION_REPEAT_DELAY_MS = 2 * 60 * 60_000;
+const DELETION_REPEAT_DELAY_MS = 2 * HOUR_MS;
 
 /** Removes the files of deleted items, and the staged files that a crashed instance left. */
 export function createMediaCleaner({
@@ -34,7 +35,7 @@ export function createMediaCleaner({
     onError: error => logger.error({ err: error }, 'Media cleanup failed'),
   });
 
-  function getPastTime(ageMs: number): Date {
+  function getCutoffTime(ageMs: number): Date {
     return new Date(clock.now().getTime() - ageMs);
   }
 
@@ -51,12 +52,12 @@ export function createMediaCleaner({
   async function removeUnusedFiles(): Promise<void> {
     await removeStagedFiles(
       mediaStore.stagingDirectory,
-      getPastTime(MAX_STAGED_FILE_AGE_MS),
+      getCutoffTime(MAX_STAGED_FILE_AGE_MS),
     );
     while (!isStopped()) {
       const deletion = await claimPendingDeletion(pool, {
         now: clock.now(),
-        cutoffTime: getPastTime(DELETION_REPEAT_DELAY_MS),
+        cutoffTime: getCutoffTime(DELETION_REPEAT_DELAY_MS),
       });
       if (!deletion) {
         return;

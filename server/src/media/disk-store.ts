@@ -5,7 +5,7 @@ import type { MediaStore } from './media-store';
 import { ignoreMissingFile } from './staging';
 
 /** Flushes a file or a directory, so that it survives a power failure. */
-async function flushToDisk(entryPath: string): Promise<void> {
+async function flushEntry(entryPath: string): Promise<void> {
   const handle = await open(entryPath);
   await handle.sync().finally(() => handle.close());
 }
@@ -23,9 +23,9 @@ export function createDiskStore(directory: string): MediaStore {
     async saveFile(key, stagedPath) {
       const filePath = getFilePath(key);
       await mkdir(path.dirname(filePath), { recursive: true });
-      await flushToDisk(stagedPath);
+      await flushEntry(stagedPath);
       await rename(stagedPath, filePath);
-      await flushToDisk(path.dirname(filePath));
+      await flushEntry(path.dirname(filePath));
     },
 
     async findFile(key) {

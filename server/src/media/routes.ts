@@ -30,7 +30,7 @@ export function createMediaRouter(
     if (error instanceof ApiError) {
       throw error;
     }
-    // Routine: phones lose their signal, and video players cancel requests.
+    // Expected: phones lose their connection, and video players cancel requests.
     if (request.socket.destroyed) {
       logger.debug({ err: error }, 'Media transfer interrupted');
       return;

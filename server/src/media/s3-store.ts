@@ -61,8 +61,11 @@ export function createS3Store({
 
     async findFile(key) {
       try {
-        const head = await client.headObject({ Bucket: bucket, Key: key });
-        return { sizeBytes: head.ContentLength!, mimeType: head.ContentType! };
+        const metadata = await client.headObject({ Bucket: bucket, Key: key });
+        return {
+          sizeBytes: metadata.ContentLength!,
+          mimeType: metadata.ContentType!,
+        };
       } catch (error) {
         if (error instanceof NotFound) {
           return undefined;

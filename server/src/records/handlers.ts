@@ -128,7 +128,7 @@ export function createHandlerFactory(dependencies: RecordsDependencies) {
     return async (request, response) => {
       await runOwnerWrite(dependencies, request, async context => {
         const id = parseRecordId(request, type, context.ownerId);
-        // An unknown UUID can be another user's, whereas a catalogue id is everyone's.
+        // An unknown UUID can belong to another user, whereas a catalogue id is public.
         const isUuid = RECORD_ID_FIELDS[type] === 'id';
         if (isUuid && (await findRecord(context, type, id)) === undefined) {
           throw createNotFoundError(type, id);

@@ -6,6 +6,7 @@ import {
   type RecordType,
   type UserRecord,
 } from '@sumbi/models/records';
+import { MINUTE_MS } from '@sumbi/models/time';
 import { omit, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { parseInput } from '../http/api-error';
@@ -21,7 +22,7 @@ import { WRITE_HOOKS, type WriteContext } from './write-hooks';
 export const fieldsSchema = z.looseObject({}).default({});
 
 // A phone whose clock runs slightly ahead must be able to log a dive at its "now".
-const CLOCK_TOLERANCE_MS = 10 * 60_000;
+const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
 /** Creates the schema of a record in a request, where timestamps are optional. */
 export function createInputSchema<Type extends RecordType>(

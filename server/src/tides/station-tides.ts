@@ -1,9 +1,9 @@
 import {
-  DAY_MS,
   FORECAST_DAY_COUNT,
   type TidePrediction,
 } from '@sumbi/models/conditions';
 import type { Position } from '@sumbi/models/geo';
+import { DAY_MS } from '@sumbi/models/time';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -13,7 +13,7 @@ const MAX_STATION_DISTANCE_KM = 50;
 // The stations that neaps returns have this property, but their type omits it.
 const attributedStationSchema = z.object({ attribution: z.string() });
 
-/** Loading neaps takes about 0.3 s and 110 MB, which a process that predicts no tide is spared. */
+/** Loads neaps lazily, because it takes about 0.3 s and 110 MB. */
 export function loadTideLibrary() {
   return import('neaps');
 }

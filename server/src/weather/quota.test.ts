@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClock } from '../../../__tests__/support/test-server';
 import { BOAT_SITE } from '../../../__tests__/support/weather-fixtures';

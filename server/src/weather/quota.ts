@@ -1,9 +1,5 @@
-import {
-  CONDITIONS_TTL_MS,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@sumbi/models/conditions';
+import { CONDITIONS_TTL_MS } from '@sumbi/models/conditions';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@sumbi/models/time';
 import { clamp, sumBy } from 'es-toolkit';
 import type { Pool } from 'pg';
 import type { Clock } from '../clock';

@@ -13,7 +13,7 @@ import {
   type ParsedLogbook,
 } from '../entry';
 import { parseDurationMin, parseQuantity, type Unit } from '../quantities';
-import { mapInSteps, scaleProgress, type Task } from '../task';
+import { mapItemsInBatches, scaleProgress, type Task } from '../task';
 import {
   FIELD_QUANTITIES,
   getColumnQuantity,
@@ -223,7 +223,7 @@ export function* parseCsvTable(
   const findRowError = createRowChecker(table);
   const parseRow = createRowParser(table, answers);
   const entries = yield* scaleProgress(
-    mapInSteps(table.rows, row => findRowError(row) ?? parseRow(row)),
+    mapItemsInBatches(table.rows, row => findRowError(row) ?? parseRow(row)),
     0,
     0.5,
   );

@@ -55,7 +55,7 @@ function listColumns(table: CsvTable, field: CsvField): CsvColumn[] {
 }
 
 /** Lists the numbers for which neither the cell nor its header states a unit. */
-function listBareNumbers(table: CsvTable, columns: CsvColumn[]): string[] {
+function listUnitlessNumbers(table: CsvTable, columns: CsvColumn[]): string[] {
   return listCells(
     table,
     columns.filter(column => !getColumnUnit(column)),
@@ -102,7 +102,7 @@ function createUnitQuestion(
   const columns = table.columns.filter(
     column => getColumnQuantity(column) === topic,
   );
-  const [example] = listBareNumbers(table, columns);
+  const [example] = listUnitlessNumbers(table, columns);
   const statedUnits = UNIT_OPTIONS[topic].filter(unit =>
     columns.some(column => getColumnUnit(column) === unit),
   );
@@ -112,18 +112,18 @@ function createUnitQuestion(
 
 function createDurationQuestion(table: CsvTable): CsvQuestion | undefined {
   const topic = 'duration';
-  const cells = listBareNumbers(table, listColumns(table, 'durationMin'));
+  const cells = listUnitlessNumbers(table, listColumns(table, 'durationMin'));
   const getValue = (cell: string) => parseQuantity(cell, 'duration', 'min');
   const longCell = cells.find(cell => getValue(cell) > MAX_DURATION_MIN);
   if (longCell) {
     return { topic, options: ['min', 's'], example: longCell };
   }
   const [example] = cells;
-  const areShort = cells.every(
+  const canBeHours = cells.every(
     cell => getValue(cell) < MIN_TYPICAL_DURATION_MIN,
   );
   return example
-    ? { topic, options: areShort ? ['h', 'min'] : ['min'], example }
+    ? { topic, options: canBeHours ? ['h', 'min'] : ['min'], example }
     : undefined;
 }
 

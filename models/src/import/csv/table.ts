@@ -108,7 +108,7 @@ function resolveDittoCells(rows: CsvRow[]): CsvRow[] {
   });
 }
 
-/** A bare number is excluded, because it can be a pressure or a duration. */
+/** A plain decimal number is excluded, because it can be a pressure or a duration. */
 function isTimeOfDay(text: string): boolean {
   return (
     /[^\d.,]/.test(text) && (parseTime(text) ?? '') >= EARLIEST_TIME_OF_DAY

@@ -67,14 +67,11 @@ it.each([
   ['visibility with a unit', '>15<', '>20 ft<', { visibilityM: 6.096 }],
   ['0 for an unknown temperature', '295.15', '0', { waterTempC: null }],
   ['0 for an unknown pressure', '20000000', '0', { startPressureBar: null }],
-])(
-  '%s is understood',
-  (_description, original, replacement, expectedFields) => {
-    expect(
-      parseFirstDive(LOGBOOK.replace(original, replacement)).fields,
-    ).toMatchObject(expectedFields);
-  },
-);
+])('%s is parsed', (_description, original, replacement, expectedFields) => {
+  expect(
+    parseFirstDive(LOGBOOK.replace(original, replacement)).fields,
+  ).toMatchObject(expectedFields);
+});
 
 it("Shearwater's empty note fields are not notes", () => {
   const logbook = LOGBOOK.replace('First', 'Summary:  \n').replace(
@@ -92,7 +89,7 @@ it('a tank without a gas gets the one in use at the deepest point', () => {
   expect(parseFirstDive(logbook).fields.oxygenPercent).toBe(32);
 });
 
-it('a damaged Sumbi instruction is refused with its line', () => {
+it('a malformed Sumbi instruction is refused with its line', () => {
   const logbook = LOGBOOK.replace('<dive>', '<dive><?sumbi {"gear"?>');
   expect(() => parseLogbook(logbook)).toThrow(
     expect.objectContaining({ code: 'malformed', row: 10 }),
@@ -111,7 +108,7 @@ it('the position 0,0 is unknown', () => {
   expect(parseFirstDive(logbook).site.position).toBeUndefined();
 });
 
-it('a generated site name is no name', () => {
+it('a generated site name is ignored', () => {
   const logbook = LOGBOOK.replace(
     'North Wall',
     'site_0123456789abcdef01234567',
