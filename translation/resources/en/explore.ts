@@ -24,7 +24,7 @@ export const explore = {
     locate: 'Show my location',
     deniedTitle: 'Location access is off',
     deniedMessage:
-      'Allow it in Settings to see the spots near you. Your location never leaves this phone.',
+      'Allow it in Settings to see the spots near you. Distances are worked out on this phone.',
     unavailable:
       'Your location wasn’t found. Check that location services are on.',
   },

@@ -24,7 +24,7 @@ export const explore: Translation<typeof english> = {
     locate: '내 위치 보기',
     deniedTitle: '위치 권한이 꺼져 있습니다',
     deniedMessage:
-      '가까운 포인트를 보려면 설정에서 위치 권한을 허용해 주세요. 위치 정보는 이 휴대폰 밖으로 전송되지 않습니다.',
+      '가까운 포인트를 보려면 설정에서 위치 권한을 허용해 주세요. 거리는 이 휴대폰 안에서 계산합니다.',
     unavailable:
       '위치를 찾지 못했습니다. 위치 서비스가 켜져 있는지 확인해 주세요.',
   },

@@ -24,7 +24,7 @@ export const explore: Translation<typeof english> = {
     locate: '显示我的位置',
     deniedTitle: '定位权限未开启',
     deniedMessage:
-      '请在设置中允许定位，以查看附近的潜点。位置信息只在这部手机上使用，不会上传。',
+      '请在设置中允许定位，以查看附近的潜点。距离在这部手机上计算。',
     unavailable: '无法获取位置，请确认定位服务已开启。',
   },
   sort: {
