@@ -1,4 +1,4 @@
-import { DAY_MS } from '@sumbi/models/conditions';
+import { DAY_MS } from '@sumbi/models/time';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { startFakeScorerServer } from './support/fake-scorer-server';

@@ -9,4 +9,3 @@ export * from './view';
 export * from './warnings';
 export * from './weather-series';
 export * from './weather-type';
-export { DAY_MS } from '../time';
