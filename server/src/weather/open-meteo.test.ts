@@ -135,7 +135,9 @@ describe('the Open-Meteo provider', () => {
   it('rejects an unknown time zone', async () => {
     const { fetchSeries } = await setUpProvider({ timeZone: 'Ocean/Atlantis' });
 
-    await expect(fetchSeries()).rejects.toThrow('Unknown time zone');
+    await expect(fetchSeries()).rejects.toThrow(
+      'Expected an IANA time zone name',
+    );
   });
 
   it('rejects a response with too few locations', async () => {
