@@ -20,6 +20,7 @@ const REASON_CODES = [
   'futureDate',
   'exceedsMaxDepth',
   'exceedsStartPressure',
+  'plannedDive',
   'extraCells',
   'missingCells',
 ] as const;

@@ -83,7 +83,7 @@ export interface DiveEntry extends Omit<ImportedDive, 'fields'> {
 
 export interface EntryError {
   row: number;
-  /** A code of `getFieldErrors`, or `extraCells` or `missingCells` without a `field`. */
+  /** A code of `getFieldErrors`, or `extraCells`, `missingCells` or `plannedDive` without a `field`. */
   code: string;
   field?: DiveField | 'coordinates';
   value?: string;

@@ -126,6 +126,7 @@ export const importExport = {
     futureDate: 'The date is in the future',
     exceedsMaxDepth: 'Average depth is deeper than max depth',
     exceedsStartPressure: 'End pressure is above start pressure',
+    plannedDive: 'This is a dive plan, not a logged dive',
     extraCells: 'The row has more cells than the header',
     missingCells: 'The file is cut off in this row',
   },

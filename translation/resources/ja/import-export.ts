@@ -125,6 +125,7 @@ export const importExport: Translation<typeof english> = {
     futureDate: '未来の日付です',
     exceedsMaxDepth: '平均水深が最大水深を超えています',
     exceedsStartPressure: '終了圧力が開始圧力を超えています',
+    plannedDive: '実際の記録ではなく、ダイビング計画です',
     extraCells: '見出しよりセルが多い行です',
     missingCells: 'ファイルがこの行で途切れています',
   },

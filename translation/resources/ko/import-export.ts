@@ -124,6 +124,7 @@ export const importExport: Translation<typeof english> = {
     futureDate: '미래 날짜입니다',
     exceedsMaxDepth: '평균 수심이 최대 수심보다 깊습니다',
     exceedsStartPressure: '종료 압력이 시작 압력보다 높습니다',
+    plannedDive: '실제 기록이 아닌 다이빙 계획입니다',
     extraCells: '머리글보다 칸이 많은 행입니다',
     missingCells: '파일이 이 행에서 잘렸습니다',
   },

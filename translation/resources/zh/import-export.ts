@@ -122,6 +122,7 @@ export const importExport: Translation<typeof english> = {
     futureDate: '日期晚于当前时间',
     exceedsMaxDepth: '平均深度大于最大深度',
     exceedsStartPressure: '结束气压高于起始气压',
+    plannedDive: '这是潜水计划，不是实际记录',
     extraCells: '此行的单元格多于表头',
     missingCells: '文件在此行被截断',
   },

@@ -1,4 +1,4 @@
-import { cleanText, type DiveEntry } from '../entry';
+import { cleanText, type DiveEntry, type EntryError } from '../entry';
 
 export interface XmlElement {
   /** In lower case, without a namespace prefix. A processing instruction's name is "?" and its target. */
@@ -15,7 +15,7 @@ export interface XmlFormat {
   elementNames: string[];
   readElement(element: XmlElement): void;
   /** Called after the last element, when every reference can be resolved. */
-  listEntries(): DiveEntry[];
+  listEntries(): (DiveEntry | EntryError)[];
 }
 
 export function findChild(

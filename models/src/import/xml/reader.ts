@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { SaxesParser } from 'saxes';
-import { checkEntryCount, type DiveEntry } from '../entry';
+import { checkEntryCount, type DiveEntry, type EntryError } from '../entry';
 import { ImportFileError } from '../file-error';
 import type { XmlElement, XmlFormat } from './element';
 import { createSubsurfaceFormat } from './subsurface';
@@ -90,7 +90,7 @@ export function createXmlReader() {
       parser.write(isFirstChunk ? text.trimStart() : text);
       isFirstChunk = false;
     },
-    finishEntries(): DiveEntry[] {
+    finishEntries(): (DiveEntry | EntryError)[] {
       parser.close();
       return format?.listEntries() ?? [];
     },

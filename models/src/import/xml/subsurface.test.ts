@@ -114,3 +114,21 @@ it('a dive without a depth is reported with its line', () => {
     { row: 3, field: 'maxDepthM', code: 'required', isDiveSkipped: true },
   ]);
 });
+
+it('a dive that was only planned is skipped with its reason', () => {
+  const logbook = createLogbook('').replace(
+    '<divecomputer>',
+    "<divecomputer model='planned dive'>",
+  );
+  expect(parseLogbook(logbook)).toEqual({
+    dives: [],
+    errors: [{ row: 3, code: 'plannedDive', isDiveSkipped: true }],
+  });
+});
+
+it('a dive with both a plan and a recording is read from the recording', () => {
+  const logbook = createLogbook(
+    "<divecomputer model='planned dive'><depth max='40.0 m'/></divecomputer>",
+  );
+  expect(parseFirstDive(logbook).fields.maxDepthM).toBe(30.5);
+});

@@ -6,6 +6,7 @@ import {
   createPosition,
   omitZero,
   type DiveEntry,
+  type EntryError,
   type ImportedSite,
 } from '../entry';
 import { deriveProfileFields } from '../samples';
@@ -87,10 +88,20 @@ function findMainCylinderIndex(cylinders: XmlElement[], computer: XmlElement) {
     : cylinders.findIndex(({ attributes }) => attributes.use !== 'oxygen');
 }
 
-function readFields(dive: XmlElement): DiveEntry['fields'] {
-  const { date, time, duration } = dive.attributes;
+/** Returns undefined for a dive that exists only in Subsurface's planner. */
+function findLoggedComputer(dive: XmlElement): XmlElement | undefined {
+  const computers = listChildren(dive, 'divecomputer');
   // Old files have the computer's elements directly in <dive>.
-  const computer = findChild(dive, 'divecomputer') ?? dive;
+  return computers.length === 0
+    ? dive
+    : computers.find(({ attributes }) => attributes.model !== 'planned dive');
+}
+
+function readFields(
+  dive: XmlElement,
+  computer: XmlElement,
+): DiveEntry['fields'] {
+  const { date, time, duration } = dive.attributes;
   const depth = findChild(computer, 'depth')?.attributes;
   const samples = listChildren(computer, 'sample');
   const cylinders = listChildren(dive, 'cylinder');
@@ -142,6 +153,7 @@ function readFields(dive: XmlElement): DiveEntry['fields'] {
 export function createSubsurfaceFormat(): XmlFormat {
   const sitesById = new Map<string | undefined, ImportedSite>();
   const dives: { entry: DiveEntry; siteId?: string }[] = [];
+  const plannedDiveErrors: EntryError[] = [];
 
   return {
     elementNames: ['site', 'dive'],
@@ -149,12 +161,21 @@ export function createSubsurfaceFormat(): XmlFormat {
     readElement(element) {
       const { attributes } = element;
       if (element.name === 'dive') {
+        const computer = findLoggedComputer(element);
+        if (!computer) {
+          plannedDiveErrors.push({
+            row: element.line,
+            code: 'plannedDive',
+            isDiveSkipped: true,
+          });
+          return;
+        }
         // Format 2 has the site inline.
         const location = findChild(element, 'location');
         dives.push({
           entry: {
             row: element.line,
-            fields: readFields(element),
+            fields: readFields(element, computer),
             site: location
               ? readSite(location.text, location.attributes.gps)
               : {},
@@ -169,10 +190,12 @@ export function createSubsurfaceFormat(): XmlFormat {
       }
     },
 
-    listEntries: () =>
-      dives.map(({ entry, siteId }) => ({
+    listEntries: () => [
+      ...dives.map(({ entry, siteId }) => ({
         ...entry,
         site: sitesById.get(siteId) ?? entry.site,
       })),
+      ...plannedDiveErrors,
+    ],
   };
 }
